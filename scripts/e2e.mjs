@@ -1,0 +1,4 @@
+import { run } from './run.mjs'
+
+run('node', 'scripts/build-web.mjs')
+run('playwright', 'test', ...process.argv.slice(2))

@@ -1,0 +1,20 @@
+import { spawnSync } from 'node:child_process'
+import { delimiter, resolve } from 'node:path'
+
+export const toolEnvironment = {
+  ...process.env,
+  PATH: resolve('node_modules/.bin') + delimiter + process.env.PATH,
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+}
+
+/**
+ * Runs a command in the foreground, and ends this process if it fails.
+ * @param {string} command
+ * @param {string[]} args
+ */
+export function run(command, ...args) {
+  const shell = process.platform === 'win32'
+  const { status } = spawnSync(command, args, { stdio: 'inherit', env: toolEnvironment, shell })
+  if (status !== 0) process.exit(status ?? 1)
+}
