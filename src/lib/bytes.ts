@@ -1,0 +1,36 @@
+/** Random access to a file that may be far larger than memory. */
+export interface ByteSource {
+  readonly size: number
+  /** Gives fewer bytes than asked only at the end of the file. */
+  read(offset: number, length: number): Promise<Uint8Array>
+  close(): void
+}
+
+/** A file that is written from start to end. */
+export interface ByteSink {
+  write(bytes: Uint8Array): Promise<void>
+  close(): Promise<void>
+  /** Releases the file after a failure; the caller removes it. */
+  abort(): Promise<void>
+}
+
+export function bytesSource(bytes: Uint8Array): ByteSource {
+  return {
+    size: bytes.length,
+    read: async (offset, length) => bytes.subarray(offset, offset + length),
+    close() {},
+  }
+}
+
+/** Runs `work` on a source and closes it afterwards. */
+export async function withSource<T>(
+  opening: ByteSource | Promise<ByteSource>,
+  work: (source: ByteSource) => Promise<T>,
+): Promise<T> {
+  const source = await opening
+  try {
+    return await work(source)
+  } finally {
+    source.close()
+  }
+}

@@ -1,0 +1,4 @@
+import { keyValue } from '@/platform/keyValue'
+import { createDatabase } from './createDatabase'
+
+export const database = createDatabase(keyValue)
