@@ -17,4 +17,6 @@ export interface FileStore {
   remove(path: string): Promise<void>
   /** An address that the audio engine, an image or a web view can load. */
   uriOf(path: string): Promise<string>
+  /** How much more can be stored, as far as the system says. */
+  freeBytes(): Promise<number>
 }

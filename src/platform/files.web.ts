@@ -1,10 +1,27 @@
+import { createQueue } from '@/lib/queue'
+import { blobSource } from './blobSource'
+import { storageFull } from './fileFailures'
 import type { FileStore } from './files.types'
 
-const isMissing = (error: unknown) =>
-  error instanceof DOMException && error.name === 'NotFoundError'
+/** Chromium reports at most this much room, however much there is. */
+const LARGEST_REPORTED_BYTES = 10 * 1024 ** 3
+/** A file under way: ours, and the one that Chromium keeps beside an open stream. */
+const UNFINISHED = /\.(draft|crswap)$/
+
+interface MovableHandle extends FileSystemFileHandle {
+  move(folder: FileSystemDirectoryHandle, name: string): Promise<void>
+}
+
+const isNamed = (error: unknown, name: string) =>
+  error instanceof DOMException && error.name === name
 
 const unlessMissing = <T>(work: Promise<T>, otherwise: T) =>
-  work.catch((error) => (isMissing(error) ? otherwise : Promise.reject(error)))
+  work.catch((error) => (isNamed(error, 'NotFoundError') ? otherwise : Promise.reject(error)))
+
+const writing = <T>(work: Promise<T>) =>
+  work.catch((error) =>
+    Promise.reject(isNamed(error, 'QuotaExceededError') ? storageFull() : error),
+  )
 
 async function folderAt(names: string[], create = false) {
   let folder = await navigator.storage.getDirectory()
@@ -12,54 +29,88 @@ async function folderAt(names: string[], create = false) {
   return folder
 }
 
-async function handleAt(path: string, create = false) {
+async function placeOf(path: string, create = false) {
   const names = path.split('/')
-  const folder = await folderAt(names.slice(0, -1), create)
-  return folder.getFileHandle(names[names.length - 1], { create })
+  return { folder: await folderAt(names.slice(0, -1), create), name: names[names.length - 1] }
+}
+
+async function handleAt(path: string, create = false) {
+  const { folder, name } = await placeOf(path, create)
+  return folder.getFileHandle(name, { create })
 }
 
 const fileAt = async (path: string) => (await handleAt(path)).getFile()
 
+const inTurn = createQueue()
+const addresses = new Map<string, string>()
+
+/** An address holds the file as it was, so it goes when the file changes. */
+function forgetAddressesUnder(path: string) {
+  for (const [file, address] of addresses) {
+    if (file !== path && !file.startsWith(`${path}/`)) continue
+    URL.revokeObjectURL(address)
+    addresses.delete(file)
+  }
+}
+
+async function replace(path: string, data: string | Uint8Array) {
+  const { folder, name } = await placeOf(path, true)
+  const draft = (await folder.getFileHandle(`${name}.draft`, { create: true })) as MovableHandle
+  try {
+    const stream = await draft.createWritable()
+    await stream.write(data as string | Uint8Array<ArrayBuffer>)
+    await stream.close()
+    await draft.move(folder, name)
+  } catch (error) {
+    await Promise.allSettled([folder.removeEntry(`${name}.draft`)])
+    throw error
+  }
+  forgetAddressesUnder(path)
+}
+
 export const files: FileStore = {
-  async open(path) {
-    const file = await fileAt(path)
-    return {
-      size: file.size,
-      read: async (offset, length) =>
-        new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
-      close() {},
-    }
-  },
+  open: async (path) => blobSource(await fileAt(path)),
   async create(path) {
-    const stream = await (await handleAt(path, true)).createWritable()
+    forgetAddressesUnder(path)
+    const stream = await writing(handleAt(path, true).then((handle) => handle.createWritable()))
     return {
-      write: (bytes) => stream.write(bytes as Uint8Array<ArrayBuffer>),
-      close: () => stream.close(),
+      write: (bytes) => writing(stream.write(bytes as Uint8Array<ArrayBuffer>)),
+      close: () => writing(stream.close()),
       abort: () => stream.abort(),
     }
   },
   readText: async (path) => (await fileAt(path)).text(),
-  async write(path, data) {
-    const sink = await files.create(path)
-    await sink.write(typeof data === 'string' ? new TextEncoder().encode(data) : data)
-    await sink.close()
-  },
-  async exists(path) {
-    const names = path.split('/')
-    return (await files.list(names.slice(0, -1).join('/'))).includes(names[names.length - 1])
-  },
+  write: (path, data) => inTurn(() => writing(replace(path, data))),
+  exists: (path) =>
+    unlessMissing(
+      handleAt(path).then(
+        () => true,
+        (error) => isNamed(error, 'TypeMismatchError') || Promise.reject(error),
+      ),
+      false,
+    ),
   async list(path) {
     const folder = await unlessMissing(folderAt(path.split('/').filter(Boolean)), undefined)
     const names: string[] = []
     if (folder) for await (const name of folder.keys()) names.push(name)
-    return names
+    return names.filter((name) => !UNFINISHED.test(name))
   },
-  async remove(path) {
-    const names = path.split('/')
-    const removal = folderAt(names.slice(0, -1)).then((folder) =>
-      folder.removeEntry(names[names.length - 1], { recursive: true }),
-    )
-    await unlessMissing(removal, undefined)
+  remove: (path) =>
+    inTurn(() => {
+      forgetAddressesUnder(path)
+      const removal = placeOf(path).then(({ folder, name }) =>
+        folder.removeEntry(name, { recursive: true }),
+      )
+      return unlessMissing(removal, undefined)
+    }),
+  async uriOf(path) {
+    const file = await fileAt(path)
+    const address = addresses.get(path) ?? URL.createObjectURL(file)
+    addresses.set(path, address)
+    return address
   },
-  uriOf: async (path) => URL.createObjectURL(await fileAt(path)),
+  async freeBytes() {
+    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate()
+    return quota - usage < LARGEST_REPORTED_BYTES ? quota - usage : Infinity
+  },
 }

@@ -26,6 +26,7 @@ export function createMemoryFiles(stored = new Map<string, Buffer>()) {
     ],
     remove: async (path) => under(path).forEach((name) => stored.delete(name)),
     uriOf: async (path) => `memory://${path}`,
+    freeBytes: async () => Infinity,
   }
   return Object.assign(store, { stored })
 }

@@ -1,0 +1,17 @@
+const SIGNATURES = {
+  jpg: /^\xff\xd8\xff/,
+  png: /^\x89PNG/,
+  gif: /^GIF8/,
+  webp: /^RIFF[^]{4}WEBP/,
+  bmp: /^BM/,
+  avif: /^[^]{4}ftypavif/,
+  heic: /^[^]{4}ftyp(hei[cx]|mif1)/,
+}
+
+export const IMAGE_SIGNATURE_BYTES = 12
+
+/** The extension that fits a picture's first bytes. Tags and file names often state another. */
+export function imageTypeOf(bytes: Uint8Array): string | undefined {
+  const start = String.fromCharCode(...bytes.subarray(0, IMAGE_SIGNATURE_BYTES))
+  return Object.entries(SIGNATURES).find(([, signature]) => signature.test(start))?.[0]
+}
