@@ -3,7 +3,7 @@ const aliases = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/tes
 const esmPackages = [
   'htmlparser2|domhandler|domutils|domelementtype|dom-serializer|entities',
   'music-metadata|strtok3|token-types|uint8array-extras|file-type|@tokenizer|@borewit|win-guid',
-  'media-typer|content-type|mediabunny',
+  'media-typer|content-type|mediabunny|any-ascii',
 ].join('|')
 
 /** Logic runs on plain Node, with storage and files in memory. */
@@ -15,7 +15,7 @@ const logic = {
   transformIgnorePatterns: [`/node_modules/(?!(${esmPackages})/)`],
   testEnvironmentOptions: { customExportConditions: ['node', 'node-addons', 'module-sync'] },
   moduleNameMapper: {
-    '^@/platform/(keyValue|files|ids)$': '<rootDir>/test/fakes/$1',
+    '^@/platform/(keyValue|files|ids|secrets)$': '<rootDir>/test/fakes/$1',
     ...aliases,
   },
   sandboxInjectedGlobals: ['Math'],

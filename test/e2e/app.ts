@@ -1,0 +1,50 @@
+import AxeBuilder from '@axe-core/playwright'
+import { test as base, expect, type Page } from '@playwright/test'
+import { serve } from '../../cli/serve'
+
+export { expect }
+
+/** Each test starts on an empty install of the built app, and fails on any uncaught error. */
+export const test = base.extend<object, { appUrl: string }>({
+  appUrl: [
+    async ({ playwright: _ }, use) => {
+      const { server, url } = await serve('dist/web', 0)
+      await use(url)
+      server.close()
+    },
+    { scope: 'worker' },
+  ],
+  baseURL: ({ appUrl }, use) => use(appUrl),
+  async page({ page }, use) {
+    const errors: string[] = []
+    page.on('pageerror', (error) => errors.push(error.stack ?? error.message))
+    await page.goto('/')
+    await expect(page.getByRole('tab', { name: 'Library' })).toBeVisible()
+    await use(page)
+    expect(errors).toEqual([])
+  },
+})
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true })
+
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click()
+
+/** Text on the screen in front; screens behind it stay in the page. */
+export const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text).filter({ visible: true })
+
+export async function expectAccessible(page: Page) {
+  await expect(async () => {
+    // A book's own pages are the publisher's.
+    const { violations } = await new AxeBuilder({ page })
+      .setLegacyMode()
+      .exclude('iframe')
+      .analyze()
+    const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    const found = serious.flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)} ${failureSummary}`),
+    )
+    expect(found).toEqual([])
+  }).toPass({ timeout: 10_000 })
+}
