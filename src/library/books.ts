@@ -54,8 +54,8 @@ export async function removeBook(bookId: string) {
   await erase(bookId)
 }
 
-/** Loads the books, and clears up after an import or a removal that was cut off. */
-export async function openLibrary() {
+/** Clears up after an import or a removal that was cut off. */
+export async function finishInterrupted() {
   await Promise.all([books.load(), unfinished.load()])
   for (const { bookId, step } of unfinished.all()) {
     if (step === 'adding' && books.get(bookId)) await unfinished.remove(`book:${bookId}`)

@@ -1,0 +1,3 @@
+export { AppShell as default } from '@/shell/AppShell'
+
+export const unstable_settings = { anchor: '(tabs)' }

@@ -1,0 +1,4 @@
+/** What runs for as long as the app does, outside every screen's error boundary. */
+export function Services() {
+  return null
+}
