@@ -56,6 +56,7 @@ export function readerColors(prefs: ColorPrefs, systemIsDark: boolean) {
     /** Translucent. The spoken word takes a second coat. */
     spoken: withOpacity(hue, opacity),
     spokenUnsure: withOpacity(hue, opacity / 2),
+    spokenTwice: underWord,
     underline: readableOn(hue, page),
     /** Text outside the spoken sentence, with the focus setting. */
     unspoken: mix(page, ink, 0.42),
