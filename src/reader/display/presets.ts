@@ -41,13 +41,6 @@ export const PRESETS = [
     marginPercent: 4,
     heavier: true,
   }),
-  preset('Compact', {
-    font: 'inter',
-    sizePt: 16,
-    lineSpacing: 1.4,
-    paragraphSpacingEm: 0,
-    marginPercent: 4,
-  }),
 ]
 
 export const presetInUse = (prefs: ReaderPrefs) =>
