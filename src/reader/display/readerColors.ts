@@ -34,7 +34,8 @@ export function readerColors(prefs: ColorPrefs, systemIsDark: boolean) {
   const panel = dim(theme.panel)
   const box = mix(page, dim(theme.ink), 0.07)
   const highlight = HIGHLIGHTS[prefs.highlightColor]
-  const hue = dim(highlight.hue)
+  // On a dimmed light page, a dimmed hue would close in on the ink.
+  const hue = isDark ? dim(highlight.hue) : highlight.hue
   const opacity = isDark ? DARK_FILL_OPACITY : highlight.opacity
   const underWord = mix(mix(page, hue, opacity), hue, opacity)
   const ink = readableOn(dim(theme.ink), page, panel, box, underWord)
