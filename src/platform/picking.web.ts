@@ -11,7 +11,11 @@ const ACCEPTED: Record<PickKind, string> = {
   markers: '.json',
 }
 
-function choose(options: Partial<HTMLInputElement>): Promise<File[] | undefined> {
+function choose(options: {
+  accept?: string
+  multiple?: boolean
+  webkitdirectory?: boolean
+}): Promise<File[] | undefined> {
   const input = Object.assign(document.createElement('input'), options)
   input.type = 'file'
   input.hidden = true

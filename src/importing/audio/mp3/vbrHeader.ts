@@ -1,0 +1,30 @@
+import { charsAt, viewOf } from '../binary'
+import type { Frame } from './frames'
+
+const HAS = { frames: 1, bytes: 2 }
+const VBRI_AT = 36
+
+/** What the encoder wrote into a first frame that holds no audio. */
+export interface VbrHeader {
+  frames?: number
+  bytes?: number
+}
+
+/** Reads a Xing, Info or VBRI header from the bytes of a frame. */
+export function readVbrHeader(bytes: Uint8Array, frame: Frame): VbrHeader | undefined {
+  const view = viewOf(bytes)
+  const numberAt = (at: number) => (at + 4 <= bytes.length && view.getUint32(at)) || undefined
+  if (charsAt(bytes, VBRI_AT, 4) === 'VBRI') {
+    return { bytes: numberAt(VBRI_AT + 10), frames: numberAt(VBRI_AT + 14) }
+  }
+  // Encoders disagree on whether a frame's checksum moves the header along.
+  const at = [0, 2]
+    .map((shift) => frame.bodyAt + shift)
+    .find((start) => ['Xing', 'Info'].includes(charsAt(bytes, start, 4)))
+  if (at === undefined) return undefined
+  const flags = numberAt(at + 4) ?? 0
+  return {
+    frames: flags & HAS.frames ? numberAt(at + 8) : undefined,
+    bytes: flags & HAS.bytes ? numberAt(at + (flags & HAS.frames ? 12 : 8)) : undefined,
+  }
+}
