@@ -3,7 +3,7 @@ const aliases = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/tes
 const esmPackages = [
   'htmlparser2|domhandler|domutils|domelementtype|dom-serializer|entities',
   'music-metadata|strtok3|token-types|uint8array-extras|file-type|@tokenizer|@borewit|win-guid',
-  'media-typer|content-type|mediabunny|any-ascii',
+  'media-typer|content-type|mediabunny|any-ascii|@exodus|@noble',
 ].join('|')
 
 /** Logic runs on plain Node, with storage and files in memory. */
