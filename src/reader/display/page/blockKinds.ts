@@ -9,8 +9,14 @@ const VERSE_LINE_LENGTH = 70
 const MONOSPACE = /monospace|courier|consolas|menlo/i
 const SENTENCE_END = /[.!?…。][\s"'’”»)]*$/
 
-export const isMonospace = (part: Part) => MONOSPACE.test(part.style.fontFamily)
+const isMonospace = (part: Part) => MONOSPACE.test(part.style.fontFamily)
 export const isBold = (part: Part) => Number(part.style.fontWeight) >= 600
+
+/** Set in a fixed-width font for a reason: it is brief, or has the signs of a program. */
+export const looksLikeCode = (part: Part, usual: UsualText) =>
+  !usual.isMonospace &&
+  isMonospace(part) &&
+  (part.fullLength <= SHORT_LENGTH || /[{}<>=_$\\]/.test(part.element.textContent))
 
 /** Centred, or set against the far edge. */
 export function isSetOff({ style }: Part): boolean {

@@ -5,9 +5,9 @@ import { contrast } from '../color'
 import {
   blockSizePx,
   isBold,
-  isMonospace,
   isSetOff,
   kindOf,
+  looksLikeCode,
   usualText,
   type BlockKind,
   type UsualText,
@@ -40,6 +40,14 @@ function gap(element: Element, side: string, usualPx: number): string {
   return `${side}:${isBreak ? 'calc(var(--gap) + 1.2em)' : 'var(--gap)'}`
 }
 
+function indent(part: Part, kind: BlockKind): string | undefined {
+  const px = declaredPx(part.element, 'text-indent')
+  if (kind === 'paragraph' && px >= 0) return 'text-indent:var(--indent)'
+  // Large text wraps a line of verse, and its rest must not look like the next line.
+  if (kind === 'verse' && px === 0 && !isSetOff(part)) return 'text-indent:1em hanging each-line'
+  return narrowedInset(part.element, 'text-indent')
+}
+
 function textBlock(part: Part, usual: UsualText): Declarations {
   const { element } = part
   const kind = kindOf(part, usual)
@@ -47,7 +55,6 @@ function textBlock(part: Part, usual: UsualText): Declarations {
   const isRunning = kind === 'paragraph' || kind === 'other'
   const isCompact = kind === 'heading' || kind === 'code' || kind === 'cell' || scale > 1
   const isFlat = kind === 'heading' && blockSizePx(part) < usual.sizePx * 1.1
-  const hangs = declaredPx(element, 'text-indent') < 0
   return [
     `--block:calc(var(--size) + var(--step) * ${rounded(scale - 1)})`,
     'font-size:var(--block)',
@@ -57,9 +64,7 @@ function textBlock(part: Part, usual: UsualText): Declarations {
     `hyphens:${isRunning ? 'var(--hyphens)' : 'manual'}`,
     kind === 'paragraph' && gap(element, 'margin-block-start', usual.marginBeforePx),
     kind === 'paragraph' && gap(element, 'margin-block-end', usual.marginAfterPx),
-    kind === 'paragraph' && !hangs
-      ? 'text-indent:var(--indent)'
-      : narrowedInset(element, 'text-indent'),
+    indent(part, kind),
   ]
 }
 
@@ -67,11 +72,13 @@ function textBlock(part: Part, usual: UsualText): Declarations {
 function box({ element, style, inPre, inCell }: Part): Declarations {
   const isOffScreen = style.position === 'absolute' || style.position === 'fixed'
   if (isOffScreen || /^(body|table|pre)$/.test(element.localName)) return []
+  const hasWidth = declaredPx(element, 'inline-size') > 0 && !inCell
   return [
     ...INSETS.map((property) => narrowedInset(element, property)),
     declaredLength(element, 'block-size') && 'block-size:auto',
     declaredLength(element, 'max-block-size') && 'max-block-size:none',
-    declaredPx(element, 'inline-size') > 0 && !inCell && 'max-inline-size:100%',
+    hasWidth && 'max-inline-size:100%',
+    hasWidth && 'box-sizing:border-box',
     declaredPx(element, 'min-inline-size') > 0 && !inCell && 'min-inline-size:0',
     !inPre && !inCell && style.whiteSpace === 'nowrap' && 'white-space:normal',
     !inPre && style.whiteSpace === 'pre' && 'white-space:pre-wrap',
@@ -94,7 +101,7 @@ function inlineScale(part: Part, isCode: boolean, blockPx: number): number {
 
 function run(part: Part, usual: UsualText, blockPx: number): Declarations {
   const { element, style, block } = part
-  const isCode = part.inPre || CODE_TAGS.test(element.localName) || isTypewritten(part, usual)
+  const isCode = part.inPre || CODE_TAGS.test(element.localName) || looksLikeCode(part, usual)
   const scale = rounded(inlineScale(part, isCode, blockPx))
   const isInline = element !== block.element
   // Typesetting programs often name an italic or bold face where CSS would name a style.
@@ -108,8 +115,6 @@ function run(part: Part, usual: UsualText, blockPx: number): Declarations {
     /bold/i.test(face) && 'font-weight:700',
   ]
 }
-
-const isTypewritten = (part: Part, usual: UsualText) => isMonospace(part) && !usual.isMonospace
 
 /** Emphasis that a reset removed, or that only a colour or a font showed. */
 function emphasis(part: Part): Declarations {
@@ -129,8 +134,14 @@ function surface(part: Part, sectionLength: number): Declarations {
   const { element, style, ownGround } = part
   const isTinted = !!ownGround && contrast(ownGround, '#ffffff') > 1.02
   const isBoxed = element.localName === 'pre' || (isTinted && part.fullLength < sectionLength * 0.8)
+  const isCell = /^t[dh]$/.test(element.localName)
+  const isCramped =
+    (isCell || (isBoxed && element === part.block.element)) &&
+    declaredPx(element, 'padding-inline-start') < 2
   const opacity = Number(style.opacity)
   return [
+    isCramped && 'padding:0.2em 0.4em',
+    isCell && isCramped && style.borderBottomStyle === 'none' && 'box-shadow:0 1px var(--rule)',
     isBoxed && 'background-color:var(--box)',
     style.backgroundImage !== 'none' && 'background-image:none',
     opacity > 0 && opacity < 1 && 'opacity:1',

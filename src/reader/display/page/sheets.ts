@@ -45,7 +45,7 @@ export function highlightRules({ prefs, colors }: Look): string[] {
 }
 
 /** Holds with either style: the page has the theme's colour, and nothing vanishes on it. */
-function pageRules({ prefs, colors }: Look, { pseudoElements }: PreparedText): string[] {
+function pageRules({ prefs, colors }: Look, { pseudoSelectors }: PreparedText): string[] {
   return [
     rule(':root', `font-size:${prefs.sizePt}px`, '-webkit-text-size-adjust:100%'),
     rule(':where(html, body)', 'background:none', `color:${colors.ink}`),
@@ -59,7 +59,9 @@ function pageRules({ prefs, colors }: Look, { pseudoElements }: PreparedText): s
           rule(TEXT, `border-color:${colors.secondary}`),
         ]
       : []),
-    ...pseudoElements.map((name) => rule(`::${name}`, 'color:inherit', 'background-color:initial')),
+    ...pseudoSelectors.map((selector) =>
+      rule(selector, 'color:inherit', 'background-color:initial'),
+    ),
   ]
 }
 
@@ -93,6 +95,7 @@ function userRules({ prefs, colors, font }: Look, text: PreparedText): string[] 
       `--align:${justifies ? 'justify' : 'start'}`,
       `--hyphens:${justifies ? 'auto' : 'manual'}`,
       `--box:${colors.box}`,
+      `--rule:${colors.border}`,
     ),
     rule(`:is(${JOINED_SCRIPTS.map((language) => `:lang(${language})`)})`, '--letters:0'),
     rule(
@@ -102,6 +105,8 @@ function userRules({ prefs, colors, font }: Look, text: PreparedText): string[] 
       `line-height:${prefs.lineSpacing}`,
       'text-shadow:none',
       'overflow-wrap:break-word',
+      // WebKit's highlights recolour the fill alone, so it goes over the outline.
+      'paint-order:stroke',
       ...spacing,
     ),
     rule(
@@ -120,8 +125,8 @@ function userRules({ prefs, colors, font }: Look, text: PreparedText): string[] 
     ),
     rule('a[href]', `color:${colors.accent}`),
     rule('hr', `color:${colors.secondary}`),
-    ...text.pseudoElements.map((name) =>
-      rule(`::${name}`, inheritsFont, name === 'first-line' && 'font-size:inherit'),
+    ...text.pseudoSelectors.map((selector) =>
+      rule(selector, inheritsFont, selector.endsWith('first-line') && 'font-size:inherit'),
     ),
 
     ...text.correctionRules,
