@@ -1,0 +1,95 @@
+import * as v from 'valibot'
+import { checkPages } from '@/epub/checkPages'
+import { openEpub, type Epub } from '@/epub/openEpub'
+import { narrationFiles } from '@/epub/overlays'
+import type { ByteSource } from '@/lib/bytes'
+import { Failure } from '@/lib/failure'
+import { createSignal } from '@/lib/store'
+import { books } from '@/library/books'
+import { folderOf } from '@/library/model'
+import { files } from '@/platform/files'
+import { newId } from '@/platform/ids'
+import { database } from '@/storage/database'
+import { companions } from './companions'
+
+export const epubAttached = createSignal<{ bookId: string }>()
+
+/** Written before a book's EPUB changes, so that the next start can clear up after a kill. */
+const changes = database.collection({
+  name: 'companionChange',
+  schema: v.object({ bookId: v.string() }),
+  keyOf: ({ bookId }) => bookId,
+})
+
+const epubFolderOf = (bookId: string) => `${folderOf(bookId)}/epub`
+
+async function removeUnusedCopies(bookId: string) {
+  const folder = epubFolderOf(bookId)
+  for (const name of await files.list(folder)) {
+    const path = `${folder}/${name}`
+    if (path !== companions.get(bookId)?.epubPath) await files.remove(path)
+  }
+  await changes.remove(bookId)
+}
+
+let lastChange: Promise<unknown> = Promise.resolve()
+
+/** One at a time, so that no clearing up meets a copy that is still being written. */
+function change(bookId: string, work: () => Promise<void>) {
+  const turn = lastChange.then(async () => {
+    await Promise.all([companions.load(), changes.save({ bookId })])
+    try {
+      await work()
+    } finally {
+      await removeUnusedCopies(bookId)
+    }
+  })
+  lastChange = Promise.allSettled([turn])
+  return turn
+}
+
+async function storeCopy(epub: Epub, path: string) {
+  const sink = await files.create(path)
+  try {
+    await epub.copyWithoutAudio(sink)
+  } catch (error) {
+    await sink.abort()
+    throw error
+  }
+  await sink.close()
+}
+
+/**
+ * Attaches an EPUB, or replaces the one there. Saving the record is the one step that changes
+ * anything, so a failure or a kill leaves the old EPUB or the new one. The caller closes `source`.
+ */
+export async function attachEpub(bookId: string, source: ByteSource): Promise<void> {
+  const epub = await openEpub(source)
+  await checkPages(epub)
+  const audio = (await narrationFiles(epub)).map(({ path, size }) => ({ href: path, size }))
+  await change(bookId, async () => {
+    const epubPath = `${epubFolderOf(bookId)}/${newId()}.epub`
+    await storeCopy(epub, epubPath)
+    await companions.save({
+      bookId,
+      epubPath,
+      identifier: epub.identifier,
+      title: epub.title,
+      narration: audio.length > 0 ? audio : undefined,
+      alignmentStatus: 'none',
+    })
+  })
+  if (!books.get(bookId)) {
+    await files.remove(folderOf(bookId))
+    throw new Failure('This book was deleted')
+  }
+  epubAttached.emit({ bookId })
+}
+
+export const removeCompanion = (bookId: string) => change(bookId, () => companions.remove(bookId))
+
+/** Removes the copies that a kill left behind. Call it once at start-up. */
+export async function tidyCompanions() {
+  await changes.load()
+  for (const { bookId } of changes.all()) await change(bookId, async () => {})
+}

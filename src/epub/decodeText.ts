@@ -1,0 +1,1 @@
+export const decodeText = (bytes: Uint8Array) => new TextDecoder().decode(bytes)

@@ -1,0 +1,62 @@
+import { findAll, lineOf, prefixedAttribute, type MarkupElement } from './markup'
+
+/**
+ * What an element is to a narrator. A `silent` one is never read out; an `initial` is a drop cap,
+ * which belongs to the word after it wherever it floats.
+ */
+export type Role = 'inline' | 'block' | 'heading' | 'note' | 'lineBreak' | 'initial' | 'silent'
+
+const ROLES_BY_NAME = new Map(
+  Object.entries({
+    block:
+      'address article aside blockquote body caption center dd details div dl dt figcaption ' +
+      'figure footer header hgroup hr li main nav ol p pre section summary table td text th tr ul',
+    heading: 'h1 h2 h3 h4 h5 h6',
+    lineBreak: 'br',
+    silent:
+      'annotation annotation-xml audio defs desc head iframe metadata noscript rp rt rtc script ' +
+      'select style template textarea title video',
+  }).flatMap(([role, names]) => names.split(' ').map((name) => [name, role as Role] as const)),
+)
+
+const MARK_LABEL =
+  /noteref|backlink|page-?break|page[-_]?n(?:um|o\b)|fnanchor|(?:foot|end)note-?(?:ref|anchor|link)|\b(?:line?[-_]?num|lnum|verse-?num)/i
+const NOTE_LABEL = /(?:foot|end|rear|side)notes?(?![a-z])/i
+const INITIAL_LABEL = /drop-?cap|lettrine/i
+const HIDING_STYLE = /display\s*:\s*none/i
+
+/** Converters wrap whole pages in a page-break element, and those are still read. */
+const MAX_MARK_LENGTH = 24
+const MAX_INITIAL_LENGTH = 3
+const PLAIN_MARK = /^(?:[[({]\w{1,4}[\])}]|[*†‡§↩↵]+\ufe0e?)$/
+const RAISED_MARK = /^[[(]?(?:\d{1,4}|[a-z]|[ivx]{1,5}|[*†‡§]+)[\])]?$/
+
+/** A link to a note in a book that does not label it: a raised or bracketed number, or a sign. */
+function isUnlabelledMark(element: MarkupElement) {
+  const isLink = element.name === 'a'
+  if (isLink && !element.attributes.href?.includes('#')) return false
+  const text = lineOf(element)
+  if (PLAIN_MARK.test(text)) return true
+  return RAISED_MARK.test(text) && findAll(element, isLink ? 'sup' : 'a').length > 0
+}
+
+export function roleOf(element: MarkupElement): Role {
+  const { name, attributes } = element
+  const role = ROLES_BY_NAME.get(name) ?? 'inline'
+  if (role === 'silent' || attributes.hidden !== undefined) return 'silent'
+  if (attributes.style && HIDING_STYLE.test(attributes.style)) return 'silent'
+  if ((name === 'a' || name === 'sup') && isUnlabelledMark(element)) return 'silent'
+
+  const type = prefixedAttribute(element, 'type')
+  if (!type && !attributes.role && !attributes.class) return role
+  const labels = `${type ?? ''} ${attributes.role ?? ''} ${attributes.class ?? ''}`
+  if (MARK_LABEL.test(labels) && role !== 'heading' && name !== 'p' && role !== 'lineBreak') {
+    const { length } = lineOf(element)
+    if (length > 0 && length <= MAX_MARK_LENGTH) return 'silent'
+  }
+  if (NOTE_LABEL.test(labels)) return role === 'inline' ? 'silent' : 'note'
+  if (role === 'block' && INITIAL_LABEL.test(labels)) {
+    if (lineOf(element).length <= MAX_INITIAL_LENGTH) return 'initial'
+  }
+  return role
+}
