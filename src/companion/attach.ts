@@ -3,13 +3,14 @@ import { checkPages } from '@/epub/checkPages'
 import { openEpub, type Epub } from '@/epub/openEpub'
 import { narrationFiles } from '@/epub/overlays'
 import type { ByteSource } from '@/lib/bytes'
-import { Failure } from '@/lib/failure'
+import { Failure, inBackground } from '@/lib/failure'
 import { createSignal } from '@/lib/store'
 import { books } from '@/library/books'
 import { folderOf } from '@/library/model'
 import { files } from '@/platform/files'
 import { newId } from '@/platform/ids'
 import { database } from '@/storage/database'
+import { adoptCover } from './adoptCover'
 import { companions } from './companions'
 
 export const epubAttached = createSignal<{ bookId: string }>()
@@ -37,7 +38,7 @@ let lastChange: Promise<unknown> = Promise.resolve()
 /** One at a time, so that no clearing up meets a copy that is still being written. */
 function change(bookId: string, work: () => Promise<void>) {
   const turn = lastChange.then(async () => {
-    await Promise.all([companions.load(), changes.save({ bookId })])
+    await Promise.all([books.load(), companions.load(), changes.save({ bookId })])
     try {
       await work()
     } finally {
@@ -78,12 +79,16 @@ export async function attachEpub(bookId: string, source: ByteSource): Promise<vo
       narration: audio.length > 0 ? audio : undefined,
       alignmentStatus: 'none',
     })
+    if (!books.get(bookId)) {
+      await files.remove(folderOf(bookId))
+      throw new Failure('This book was deleted')
+    }
+    epubAttached.emit({ bookId })
   })
-  if (!books.get(bookId)) {
-    await files.remove(folderOf(bookId))
-    throw new Failure('This book was deleted')
-  }
-  epubAttached.emit({ bookId })
+  const adoption = adoptCover(bookId, epub)
+  inBackground(adoption, 'Could not take the EPUB’s cover')
+  // The cover is read from the source, but its failure does not undo the attachment.
+  await Promise.allSettled([adoption])
 }
 
 export const removeCompanion = (bookId: string) => change(bookId, () => companions.remove(bookId))

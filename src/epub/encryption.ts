@@ -2,14 +2,13 @@ import type { Archive } from './archive'
 import { protectedEpub } from './failures'
 import { findAll } from './markup'
 import { mediaTypeByName } from './mediaTypes'
+import type { Obfuscation } from './obfuscation'
 import { parseXml } from './parseMarkup'
 
 const OBFUSCATIONS = new Map<string, Obfuscation>([
   ['http://www.idpf.org/2008/embedding', 'idpf'],
   ['http://ns.adobe.com/pdf/enc#RC', 'adobe'],
 ])
-
-export type Obfuscation = 'idpf' | 'adobe'
 
 function lockOf(archive: Archive, listing: string) {
   if (listing.includes('readium.org/2014/01/lcp')) return 'It is locked with Readium LCP.'

@@ -4,9 +4,10 @@ import { readContents, type ContentsEntry } from './contents'
 import { readEncryption } from './encryption'
 import { contentsFromHeadings } from './headingContents'
 import { checkSizeWithoutAudio, checkTextSize } from './limits'
-import type { MarkupElement } from './markup'
+import { lineOf, type MarkupElement } from './markup'
 import { isAudioType, isBitmapType, isTextType, mediaTypeByName } from './mediaTypes'
-import { readMetadata, type Metadata } from './metadata'
+import { identifiersOf, readMetadata, type Metadata } from './metadata'
+import { unmaskFont } from './obfuscation'
 import { readPackage, type SpineItem } from './package'
 import { parseSection, pictureSection } from './section'
 import { copyEntries } from './zip/copyEntries'
@@ -38,7 +39,7 @@ export interface Epub extends Metadata {
 /** Reads the package and the contents. The source must stay open while the book is in use. */
 export async function openEpub(source: ByteSource): Promise<Epub> {
   const archive = await openArchive(source)
-  await readEncryption(archive)
+  const obfuscated = await readEncryption(archive)
   const book = await readPackage(archive)
   const { spine } = book
   const metadata = readMetadata(archive, book)
@@ -56,7 +57,10 @@ export async function openEpub(source: ByteSource): Promise<Epub> {
 
   async function readBytes(href: string) {
     checkSizeWithoutAudio(archive.find(href)?.size ?? 0)
-    return archive.readBytes(href)
+    const bytes = await archive.readBytes(href)
+    const obfuscation = obfuscated.get(href)
+    if (!obfuscation) return bytes
+    return unmaskFont(bytes, obfuscation, [metadata.identifier, ...identifiersOf(book).map(lineOf)])
   }
 
   async function readSection(spineIndex: number) {

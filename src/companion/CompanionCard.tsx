@@ -1,0 +1,105 @@
+import { router } from 'expo-router'
+import { View } from 'react-native'
+import { withSource } from '@/lib/bytes'
+import { routes } from '@/lib/routes'
+import type { Book } from '@/library/model'
+import { picking } from '@/platform/picking'
+import { useCollection } from '@/storage/useCollection'
+import { Button } from '@/ui/Button'
+import { Card } from '@/ui/Card'
+import { confirm } from '@/ui/confirm'
+import { Notice } from '@/ui/Notice'
+import { Pill } from '@/ui/Pill'
+import { Text } from '@/ui/Text'
+import { themedStyles } from '@/ui/theme'
+import { showToast } from '@/ui/toast'
+import { space } from '@/ui/tokens'
+import { useAction } from '@/ui/useAction'
+import { attachEpub, removeCompanion } from './attach'
+import { companions, type Companion } from './companions'
+
+async function pickAndAttach(bookId: string) {
+  const [file] = await picking.pickFiles('epub')
+  if (!file) return
+  await withSource(file.open(), (source) => attachEpub(bookId, source))
+  showToast('EPUB attached')
+}
+
+async function askAndRemove(bookId: string) {
+  const agreed = await confirm({
+    title: 'Remove this EPUB?',
+    detail: 'Its read-along timings go with it. The audio, notes and flashcards stay.',
+    action: 'Remove',
+    danger: true,
+  })
+  if (agreed) await removeCompanion(bookId)
+}
+
+function StatusPill({ companion }: { companion?: Companion }) {
+  if (!companion) return <Pill title="None" />
+  if (companion.alignmentStatus !== 'aligned') return <Pill title="Attached" tone="gold" />
+  return <Pill title="Aligned" tone="success" icon="check" />
+}
+
+export function CompanionCard({ book }: { book: Book }) {
+  const styles = useStyles()
+  const all = useCollection(companions)
+  const action = useAction((work: typeof pickAndAttach) => work(book.id))
+  if (!all) return null
+  const companion = companions.get(book.id)
+
+  return (
+    <Card role="group" aria-label="Companion text">
+      <View style={styles.heading}>
+        <Text variant="overline" style={styles.overline}>
+          Companion text
+        </Text>
+        <StatusPill companion={companion} />
+      </View>
+      {companion ? (
+        <Text numberOfLines={2}>{companion.title || 'Untitled EPUB'}</Text>
+      ) : (
+        <Text variant="detail" color="secondary">
+          Add this book’s EPUB to read along with the narrator.
+        </Text>
+      )}
+      {action.failure && <Notice message={action.failure.message} detail={action.failure.detail} />}
+      <View style={styles.actions}>
+        <Button
+          kind="outlined"
+          icon={companion ? 'swap-horiz' : 'attach-file'}
+          title={companion ? 'Replace EPUB' : 'Attach EPUB'}
+          busy={action.busy}
+          onPress={() => action.run(pickAndAttach)}
+          style={styles.action}
+        />
+        {companion && (
+          <Button
+            kind="outlined"
+            icon="delete-outline"
+            title="Remove"
+            aria-label="Remove EPUB"
+            disabled={action.busy}
+            onPress={() => action.run(askAndRemove)}
+            style={styles.action}
+          />
+        )}
+        <Button
+          kind="plain"
+          icon="search"
+          title="Find public-domain text"
+          disabled={action.busy}
+          onPress={() => router.push(routes.findText(book.id))}
+          style={styles.action}
+        />
+      </View>
+    </Card>
+  )
+}
+
+const useStyles = themedStyles(() => ({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  overline: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  action: { flexGrow: 1, maxWidth: '100%' },
+}))
