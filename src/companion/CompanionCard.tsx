@@ -21,8 +21,12 @@ import { companions, type Companion } from './companions'
 async function pickAndAttach(bookId: string) {
   const [file] = await picking.pickFiles('epub')
   if (!file) return
-  await withSource(file.open(), (source) => attachEpub(bookId, source))
-  showToast('EPUB attached')
+  try {
+    await withSource(file.open(), (source) => attachEpub(bookId, source))
+  } finally {
+    file.copy?.discard()
+  }
+  showToast({ message: 'EPUB attached' })
 }
 
 async function askAndRemove(bookId: string) {

@@ -81,7 +81,7 @@ function inflatedSource(packed: ByteSource, entry: ZipEntry): ByteSource {
     return bytes
   }
 
-  let lastRead: Promise<unknown> = Promise.resolve()
+  let lastRead = Promise.resolve(piece)
   return {
     size: entry.size,
     read: (offset, length) => (lastRead = lastRead.then(() => read(offset, length))),
