@@ -1,2 +1,2 @@
-/** A whole file of the app's own as base64, encoded outside JavaScript. */
+/** A whole file of the app's own as base64. A phone encodes it natively, since Hermes is slow at that. */
 export type FileBase64 = (uri: string) => Promise<string>
