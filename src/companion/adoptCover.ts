@@ -3,6 +3,7 @@ import { imageTypeOf } from '@/importing/imageType'
 import { MAX_COVER_BYTES } from '@/importing/limits'
 import { saveCover } from '@/importing/saveCover'
 import { books } from '@/library/books'
+import { folderOf } from '@/library/model'
 import { files } from '@/platform/files'
 
 /** Gives a book with no cover the EPUB's, if that is a picture that the library can show. */
@@ -15,4 +16,12 @@ export async function adoptCover(bookId: string, epub: Epub) {
   const book = books.get(bookId)
   if (book && !book.coverPath) await books.save({ ...book, coverPath })
   else await files.remove(coverPath)
+}
+
+/** After a kill between saving a cover and saving the book that names it. */
+export async function removeStrayCovers(bookId: string) {
+  for (const name of await files.list(folderOf(bookId))) {
+    const path = `${folderOf(bookId)}/${name}`
+    if (name.startsWith('cover-') && path !== books.get(bookId)?.coverPath) await files.remove(path)
+  }
 }

@@ -3,14 +3,15 @@ import { checkPages } from '@/epub/checkPages'
 import { openEpub, type Epub } from '@/epub/openEpub'
 import { narrationFiles } from '@/epub/overlays'
 import type { ByteSource } from '@/lib/bytes'
-import { Failure, inBackground } from '@/lib/failure'
+import { asFailure, Failure, unattendedFailures } from '@/lib/failure'
+import { createQueue } from '@/lib/queue'
 import { createSignal } from '@/lib/store'
 import { books } from '@/library/books'
 import { folderOf } from '@/library/model'
 import { files } from '@/platform/files'
 import { newId } from '@/platform/ids'
 import { database } from '@/storage/database'
-import { adoptCover } from './adoptCover'
+import { adoptCover, removeStrayCovers } from './adoptCover'
 import { companions } from './companions'
 
 export const epubAttached = createSignal<{ bookId: string }>()
@@ -33,11 +34,11 @@ async function removeUnusedCopies(bookId: string) {
   await changes.remove(bookId)
 }
 
-let lastChange: Promise<unknown> = Promise.resolve()
+const inTurn = createQueue()
 
 /** One at a time, so that no clearing up meets a copy that is still being written. */
-function change(bookId: string, work: () => Promise<void>) {
-  const turn = lastChange.then(async () => {
+const change = (bookId: string, work: () => Promise<void>) =>
+  inTurn(async () => {
     await Promise.all([books.load(), companions.load(), changes.save({ bookId })])
     try {
       await work()
@@ -45,9 +46,6 @@ function change(bookId: string, work: () => Promise<void>) {
       await removeUnusedCopies(bookId)
     }
   })
-  lastChange = Promise.allSettled([turn])
-  return turn
-}
 
 async function storeCopy(epub: Epub, path: string) {
   const sink = await files.create(path)
@@ -84,17 +82,16 @@ export async function attachEpub(bookId: string, source: ByteSource): Promise<vo
       throw new Failure('This book was deleted')
     }
     epubAttached.emit({ bookId })
+    await adoptCover(bookId, epub).catch((error) =>
+      unattendedFailures.emit(asFailure(error, 'Could not take the EPUB’s cover')),
+    )
   })
-  const adoption = adoptCover(bookId, epub)
-  inBackground(adoption, 'Could not take the EPUB’s cover')
-  // The cover is read from the source, but its failure does not undo the attachment.
-  await Promise.allSettled([adoption])
 }
 
 export const removeCompanion = (bookId: string) => change(bookId, () => companions.remove(bookId))
 
-/** Removes the copies that a kill left behind. Call it once at start-up. */
+/** Removes the files that a kill left behind. Call it once at start-up. */
 export async function tidyCompanions() {
   await changes.load()
-  for (const { bookId } of changes.all()) await change(bookId, async () => {})
+  for (const { bookId } of changes.all()) await change(bookId, () => removeStrayCovers(bookId))
 }

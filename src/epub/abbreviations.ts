@@ -24,7 +24,7 @@ const OPENERS = setOf(
 const DOTTED_ORDINALS = /^(?:de|da|nb|nn|no|fi|is|et|lv|cs|sk|pl|sl|hr|sr|bs|hu|tr)\b/i
 
 const NO_VOWEL =
-  /^(?:[B-DF-HJ-NP-TV-XZb-df-hj-np-tv-xz][b-df-hj-np-tv-xz]+|[бвгджзклмнпрстфхцчшщ]+)$/
+  /^(?:[B-DF-HJ-NP-TV-XZb-df-hj-np-tv-xz][b-df-hj-np-tv-xz]*|[бвгджзклмнпрстфхцчшщ]+)$/
 const SOUNDS = /^(?:h+m+|m+h*m+|s+h+|ps+t|br+|gr+|ts+k|хм+|гм+|тс+)$/i
 const DOTTED = /^(?:[^.\d]{1,2}\.-?)+[^.\d]{1,2}$/
 const NUMBERING = /^(?:\d{1,3}(?:\.\d{1,3})*|[IVXLC]{1,7})$/
@@ -44,12 +44,14 @@ export function isAbbreviation({ word, next, opensSentence, language }: Dot): bo
   if (NUMBERING.test(word)) {
     if (opensSentence) return true
     if (word.length <= 2 && /\d/.test(word)) return DOTTED_ORDINALS.test(language)
-    // "So did I. Ahab had not" is likelier than a name with the initial I.
-    if (word === 'I' && /^(?:en|$)/i.test(language)) return next.length === 1 && next !== 'I'
   }
+  // "So did I. Ahab had not" is likelier than a name with that initial, unless another follows.
+  const isPronoun = word === 'Я' || (word === 'I' && /^(?:en|$)/i.test(language))
+  if (isPronoun) return next.length === 1 && next !== word && next !== 'A'
   if (/^\d/.test(next) && (BEFORE_NUMBER.has(lower) || word.length === 1)) return true
+  if (BEFORE_NUMBER.has(lower) && lower !== 'no' && NUMBERING.test(next)) return true
   const isInitial = word.length === 1 && word !== lower
-  if (!isInitial && !DOTTED.test(word) && !NO_VOWEL.test(word) && word !== 'v') return false
+  if (!isInitial && !DOTTED.test(word) && !NO_VOWEL.test(word)) return false
   if (/^(?:e\.g|i\.e|cf|vs)$/.test(lower)) return true
   return !OPENERS.has(next) && !SOUNDS.test(word)
 }

@@ -1,4 +1,5 @@
 import { Failure } from '@/lib/failure'
+import { createPacer } from '@/lib/pacer'
 import { isTextType } from './mediaTypes'
 import type { Epub } from './openEpub'
 
@@ -9,8 +10,10 @@ const MAX_CONTROL_SHARE = 0.03
 
 /** Unpacks every page, so that damage is found before the book is kept and not while reading. */
 export async function checkPages(epub: Epub): Promise<void> {
+  const pace = createPacer()
   for (const href of new Set(epub.spine.map((item) => item.href))) {
     if (!isTextType(epub.mediaTypeOf(href))) continue
+    await pace()
     const sample = (await epub.readText(href)).slice(0, SAMPLE_LENGTH)
     const controls = sample.match(CONTROL_CHARACTERS)?.length ?? 0
     if (controls > sample.length * MAX_CONTROL_SHARE) {

@@ -20,14 +20,16 @@ const ROLES_BY_NAME = new Map(
 )
 
 const MARK_LABEL =
-  /noteref|backlink|page-?break|page[-_]?n(?:um|o\b)|fnanchor|(?:foot|end)note-?(?:ref|anchor|link)|\b(?:line?[-_]?num|lnum|verse-?num)/i
-const NOTE_LABEL = /(?:foot|end|rear|side)notes?(?![a-z])/i
+  /noteref|backlink|page[-_]?n(?:um|o\b)|fnanchor|(?:foot|end)note-?(?:ref|anchor|link)|\b(?:line?[-_]?num|lnum|verse-?num)/i
+const PAGE_BREAK_LABEL = /page-?break/i
+const NOTE_LABEL = /(?:^|\s|doc-)(?:foot|end|rear|side)notes?(?![a-z])/i
 const INITIAL_LABEL = /drop-?cap|lettrine/i
 const HIDING_STYLE = /display\s*:\s*none/i
 
 /** Converters wrap whole pages in a page-break element, and those are still read. */
 const MAX_MARK_LENGTH = 24
 const MAX_INITIAL_LENGTH = 3
+const ENDS_IN_PUNCTUATION = /[.,;:!?"”’»]/
 const PLAIN_MARK = /^(?:[[({]\w{1,4}[\])}]|[*†‡§↩↵]+\ufe0e?)$/
 const RAISED_MARK = /^[[(]?(?:\d{1,4}|[a-z]|[ivx]{1,5}|[*†‡§]+)[\])]?$/
 
@@ -40,21 +42,28 @@ function isUnlabelledMark(element: MarkupElement) {
   return RAISED_MARK.test(text) && findAll(element, isLink ? 'sup' : 'a').length > 0
 }
 
-export function roleOf(element: MarkupElement): Role {
+/** A raised number after punctuation is a note mark; after a letter it may be a power. */
+const isRaisedMark = (element: MarkupElement, textBefore: string) =>
+  ENDS_IN_PUNCTUATION.test(textBefore.slice(-1)) && RAISED_MARK.test(lineOf(element))
+
+export function roleOf(element: MarkupElement, textBefore: string, isInNote: boolean): Role {
   const { name, attributes } = element
   const role = ROLES_BY_NAME.get(name) ?? 'inline'
   if (role === 'silent' || attributes.hidden !== undefined) return 'silent'
   if (attributes.style && HIDING_STYLE.test(attributes.style)) return 'silent'
   if ((name === 'a' || name === 'sup') && isUnlabelledMark(element)) return 'silent'
+  if (name === 'sup' && isRaisedMark(element, textBefore)) return 'silent'
 
   const type = prefixedAttribute(element, 'type')
   if (!type && !attributes.role && !attributes.class) return role
-  const labels = `${type ?? ''} ${attributes.role ?? ''} ${attributes.class ?? ''}`
-  if (MARK_LABEL.test(labels) && role !== 'heading' && name !== 'p' && role !== 'lineBreak') {
+  const meaning = `${type ?? ''} ${attributes.role ?? ''}`
+  const labels = `${meaning} ${attributes.class ?? ''}`
+  // As the class of a block, a page break is only a matter of style.
+  if (MARK_LABEL.test(labels) || PAGE_BREAK_LABEL.test(role === 'inline' ? labels : meaning)) {
     const { length } = lineOf(element)
     if (length > 0 && length <= MAX_MARK_LENGTH) return 'silent'
   }
-  if (NOTE_LABEL.test(labels)) return role === 'inline' ? 'silent' : 'note'
+  if (!isInNote && NOTE_LABEL.test(labels)) return role === 'inline' ? 'silent' : 'note'
   if (role === 'block' && INITIAL_LABEL.test(labels)) {
     if (lineOf(element).length <= MAX_INITIAL_LENGTH) return 'initial'
   }

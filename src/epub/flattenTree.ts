@@ -32,6 +32,8 @@ export interface FlatText {
 /** Runs of spaces, and the soft hyphens and joiners that take no room. */
 const GAP = /[\s\u00ad\u200b\u2060]{2,}|[\u00ad\u200b\u2060\ufeff]/g
 const VISIBLE_SPACE = /[^\S\ufeff]/
+/** Elements that meet like this, with no space, are lines that the book's style sets apart. */
+const LINE_JOIN = /^[a-zà-ÿ][.,;:!?][A-ZÀ-Þ]$/
 const OTHER_SPACE = /[^\S ]/g
 
 export function flattenTree(root: MarkupElement): FlatText {
@@ -41,6 +43,7 @@ export function flattenTree(root: MarkupElement): FlatText {
   const anchors = new Map<string, number[]>()
   let bodySteps: number[] = []
   let length = 0
+  let lastPiece = ''
   let paragraph: Paragraph | undefined
   let owesSpace = false
   let followsInitial = false
@@ -58,7 +61,7 @@ export function flattenTree(root: MarkupElement): FlatText {
       paragraph = { start: length, end: length, headingLevel, isNote }
       paragraphs.push(paragraph)
     }
-    pieces.push(piece)
+    pieces.push((lastPiece = piece))
     runs.push({ start: length, end: length + piece.length, steps, nodeOffset })
     paragraph.end = length += piece.length
     owesSpace = followsInitial = followsLineBreak = false
@@ -69,6 +72,7 @@ export function flattenTree(root: MarkupElement): FlatText {
     const lead = node.length - node.trimStart().length
     if (lead > 0 && node[lead - 1] !== '\ufeff') owesSpace = true
     if (text === '') return
+    owesSpace ||= paragraph !== undefined && LINE_JOIN.test(lastPiece.slice(-2) + text[0])
     const steps = parentSteps.concat(step)
     let from = 0
     for (let gap = GAP.exec(text); gap; gap = GAP.exec(text)) {
@@ -99,7 +103,7 @@ export function flattenTree(root: MarkupElement): FlatText {
     if (id !== undefined && !anchors.has(id)) anchors.set(id, steps)
     if (name === 'body' && steps.length === 1) bodySteps = steps
 
-    const role = isSilent ? 'silent' : roleOf(element)
+    const role = isSilent ? 'silent' : roleOf(element, lastPiece, isNote)
     if (role === 'inline' || role === 'silent') {
       return visitChildren(element, steps, role === 'silent')
     }

@@ -1,4 +1,5 @@
 import { lastIndexWhere } from '@/lib/numbers'
+import { createPacer } from '@/lib/pacer'
 import { formatCfi, parseCfi } from './cfi'
 import { flattenContents, type ContentsEntry } from './contents'
 import type { Epub } from './openEpub'
@@ -48,8 +49,10 @@ export async function readOutline(epub: Epub): Promise<Outline> {
 
   const sections: OutlineSection[] = []
   const entries = new Array<OutlineEntry>(listed.length)
+  const pace = createPacer()
   let start = 0
   for (const [spineIndex, { linear }] of epub.spine.entries()) {
+    await pace()
     const section = await readSectionText(epub, spineIndex)
     const { length } = section.text
     sections.push({ spineIndex, linear, start, length, cfi: cfiAt(section, 0) })

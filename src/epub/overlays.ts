@@ -1,4 +1,5 @@
 import type { ByteSource } from '@/lib/bytes'
+import { createPacer } from '@/lib/pacer'
 import { formatCfi } from './cfi'
 import { findAll } from './markup'
 import type { Epub } from './openEpub'
@@ -52,7 +53,9 @@ async function readPairs(epub: Epub, overlayHref: string) {
 async function readPairsBySection(epub: Epub) {
   const bySection = new Map<string, Awaited<ReturnType<typeof readPairs>>>()
   for (const { href } of epub.spine) bySection.set(href, [])
+  const pace = createPacer()
   for (const overlayHref of new Set(epub.spine.map((item) => item.overlayHref))) {
+    await pace()
     for (const pair of overlayHref ? await readPairs(epub, overlayHref) : []) {
       bySection.get(pair.target.href)?.push(pair)
     }
@@ -64,10 +67,12 @@ async function readPairsBySection(epub: Epub) {
 export async function readOverlayClips(epub: Epub): Promise<OverlayClip[]> {
   const bySection = await readPairsBySection(epub)
   const clips: OverlayClip[] = []
+  const pace = createPacer()
   for (const [spineIndex, { href, cfiBase }] of epub.spine.entries()) {
     const pairs = bySection.get(href)
     if (!pairs?.length) continue
     bySection.delete(href)
+    await pace()
     const section = await readSectionText(epub, spineIndex)
     for (const { target, ...audio } of pairs) {
       const steps = target.fragment ? section.anchors.get(target.fragment) : section.bodySteps

@@ -8,13 +8,17 @@ const CLOSERS = '"\'”’“‘»«›‹)\\]」』）'
 const STOPS = '.!?…‽؟۔।॥։።፧\u037e。！？'
 /** French sets a space before its closing guillemet, and some books space their ellipses. */
 const endingOf = (stops: string) =>
-  new RegExp(`[${stops}](?:[${stops}${CLOSERS}]| [.»›”](?![^ .,;!?${CLOSERS}]))*`, 'g')
+  new RegExp(
+    `[${stops}](?:[${stops}${CLOSERS}]| [»›”](?![^ .,;!?${CLOSERS}])| \\.(?![^ ,;!?${CLOSERS}]))*`,
+    'g',
+  )
 const ENDING = endingOf(STOPS)
 const GREEK_ENDING = endingOf(`${STOPS};`)
 
 const UNSPACED_STOP = /[。！？]/
 const QUOTE_GOES_ON = /^[とっ]/
 const OPENING_MARKS = /^[ "'“‘„‚«»‹›([¿¡—–―*_.…-]+/
+const OPENING_ELLIPSIS = /^ (?:\.\.\.|…)[^ ."'”’]/
 const WORD_END = /[ .,;:!?"'”’)]|$/
 const WORD_START = /^.*[ "'“‘„«»([—–’]/
 /** “Who is it?” Alice asked. */
@@ -26,6 +30,7 @@ function endsSentence(text: string, start: number, ending: RegExpExecArray, lang
   const end = ending.index + marks.length
   const after = text.slice(end, end + CONTEXT_LENGTH)
   if (after[0] !== ' ') return UNSPACED_STOP.test(marks[0]) && !QUOTE_GOES_ON.test(after)
+  if (marks === '.' && OPENING_ELLIPSIS.test(after)) return true
   const rest = after.replace(OPENING_MARKS, '')
   const first = rest.charAt(0)
   // Georgian letters count as lower case, yet its sentences open with no capital.

@@ -1,6 +1,7 @@
 import type { Epub } from './openEpub'
 import { cfiOfSpan, flattenSection, spanOfCfi, type SectionText } from './sectionText'
 import { sentenceEnds } from './sentenceEnds'
+import { splitWords } from './words'
 
 export interface Sentence {
   /** A range from the first character to the last. */
@@ -16,17 +17,6 @@ export interface Sentence {
   isNote: boolean
 }
 
-/** Punctuation and symbols by range: a short class is much faster than \p{P} without a JIT. */
-const MARKS =
-  '!-/:-@[-`{-~¡-©«-±´¶-¸»¿×÷،؛؟۔।॥\\u2010-\\u206f\\u20a0-\\u20cf\\u2190-\\u2bff\\u2e00-\\u2e7f' +
-  '、-〄〈-〠・\\ufe00-\\ufe0f！-／：-＠'
-const INSIDE_WORD = '[^ —–―…、。，！？-]'
-const WORD = new RegExp(
-  `(?:[${MARKS}][${MARKS} ]*)?[^${MARKS} ]${INSIDE_WORD}*(?:-${INSIDE_WORD}+)*` +
-    `[${MARKS}]*(?: [${MARKS}]+(?= |$))*`,
-  'g',
-)
-
 export function splitSentences(section: SectionText, bookLanguage = ''): Sentence[] {
   const { attributes } = section.root
   const language = attributes['xml:lang'] || attributes.lang || bookLanguage
@@ -38,10 +28,10 @@ export function splitSentences(section: SectionText, bookLanguage = ''): Sentenc
     for (const to of sentenceEnds(paragraph, language, isHeading)) {
       if (paragraph[from] === ' ') from++
       const text = paragraph.slice(from, to)
-      const words = text.match(WORD)
+      const words = splitWords(text)
       const offset = start + from
       from = to
-      if (!words) continue
+      if (text === '' || words.length === 0) continue
       const cfi = cfiOfSpan(section, offset, start + to)
       sentences.push({ cfi, text, words, offset, endsParagraph: false, isHeading, isNote })
     }

@@ -1,6 +1,7 @@
 import { Inflate } from 'fflate'
 import type { ByteSource } from '@/lib/bytes'
 import { Failure } from '@/lib/failure'
+import { createQueue } from '@/lib/queue'
 import { damagedEpub } from '../failures'
 import { DEFLATED, LOCAL_HEADER, STORED, viewOf, type ZipEntry } from './format'
 
@@ -81,10 +82,10 @@ function inflatedSource(packed: ByteSource, entry: ZipEntry): ByteSource {
     return bytes
   }
 
-  let lastRead = Promise.resolve(piece)
+  const inTurn = createQueue()
   return {
     size: entry.size,
-    read: (offset, length) => (lastRead = lastRead.then(() => read(offset, length))),
+    read: (offset, length) => inTurn(() => read(offset, length)),
     close() {},
   }
 }
