@@ -22,7 +22,7 @@ async function launch(disk?: Disk) {
     ...(require('./companions') as typeof import('./companions')),
     ...(require('@/library/books') as typeof import('@/library/books')),
   }
-  await app.openLibrary()
+  await app.finishInterrupted()
   await app.tidyCompanions()
   const book =
     app.books.all()[0] ??

@@ -25,10 +25,21 @@ export const companions = database.collection({
   keyOf: ({ bookId }) => bookId,
 })
 
-/** Runs `work` on the book's EPUB, which is open until the work ends. */
+/** Holds no handle between reads, so the book can be kept open and its file still removed. */
+async function openStored(path: string) {
+  const size = await withSource(files.open(path), async (file) => file.size)
+  const read = (offset: number, length: number) =>
+    withSource(files.open(path), (file) => file.read(offset, length))
+  return openEpub({ size, read, close() {} })
+}
+
+let lastOpened: { path: string; epub: Epub } | undefined
+
+/** Runs `work` on the book's EPUB. Its reads fail once that EPUB is replaced or removed. */
 export async function withEpub<T>(bookId: string, work: (epub: Epub) => Promise<T>): Promise<T> {
   await companions.load()
-  const companion = companions.get(bookId)
-  if (!companion) throw new Failure('This book has no EPUB')
-  return withSource(files.open(companion.epubPath), async (source) => work(await openEpub(source)))
+  const path = companions.get(bookId)?.epubPath
+  if (!path) throw new Failure('This book has no EPUB')
+  if (lastOpened?.path !== path) lastOpened = { path, epub: await openStored(path) }
+  return work(lastOpened.epub)
 }

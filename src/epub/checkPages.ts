@@ -1,6 +1,6 @@
 import { Failure } from '@/lib/failure'
 import { createPacer } from '@/lib/pacer'
-import { isTextType } from './mediaTypes'
+import { isBitmapType } from './mediaTypes'
 import type { Epub } from './openEpub'
 
 const SAMPLE_LENGTH = 512
@@ -12,7 +12,7 @@ const MAX_CONTROL_SHARE = 0.03
 export async function checkPages(epub: Epub): Promise<void> {
   const pace = createPacer()
   for (const href of new Set(epub.spine.map((item) => item.href))) {
-    if (!isTextType(epub.mediaTypeOf(href))) continue
+    if (href === '' || isBitmapType(epub.mediaTypeOf(href))) continue
     await pace()
     const sample = (await epub.readText(href)).slice(0, SAMPLE_LENGTH)
     const controls = sample.match(CONTROL_CHARACTERS)?.length ?? 0

@@ -32,15 +32,25 @@ interface WrittenEntry {
   children: WrittenEntry[]
 }
 
-const isList = ({ name }: MarkupElement) => name === 'ol' || name === 'ul'
+const isList = ({ name }: MarkupElement) => name === 'ol' || name === 'ul' || name === 'li'
+
+const withoutLists = (element: MarkupElement): MarkupElement => ({
+  ...element,
+  children: element.children.map((node) => {
+    if (!isElement(node)) return node
+    return isList(node) ? ' ' : withoutLists(node)
+  }),
+})
 
 function navItem(item: MarkupElement): WrittenEntry {
-  const label = { ...item, children: item.children.filter((n) => !isElement(n) || !isList(n)) }
+  const label = withoutLists(item)
   const [link] = findAll(label, 'a')
   const title =
-    spokenLineOf(label) || link?.attributes.title || findAll(label, 'img')[0]?.attributes.alt
-  const children = item.children.filter(isElement).filter(isList).flatMap(navItems)
-  return { title: title ?? '', link: link?.attributes.href, children }
+    spokenLineOf(label) ||
+    lineOf(link) ||
+    link?.attributes.title ||
+    findAll(label, 'img')[0]?.attributes.alt
+  return { title: title ?? '', link: link?.attributes.href, children: navItems(item) }
 }
 
 function navItems(parent: MarkupElement): WrittenEntry[] {

@@ -81,6 +81,10 @@ test.each<[string, Entries]>([
   ['hrefs that are not percent-encoded', edit(OPF, decodeURI)],
   ['hrefs that wander', edit(OPF, (text) => text.replace(/href="/g, 'href="./x/../../EPUB/'))],
   ['prefixed names', edit(OPF, (text) => text.replace(/<(\/?)(?!dc:)(?=\w)/g, '<$1opf:'))],
+  [
+    'links inside wrappers',
+    edit('EPUB/nav.xhtml', (text) => text.replace(/<a.*?a>/g, '<p>$&</p>')),
+  ],
   ['a bare ampersand', edit(OPF, (text) => text.replace('Ann Author', 'Ann & Bo'))],
   ['no container or mimetype', rename((name) => name.replace(/container|mimetype/, 'other'))],
 ])('a book with %s reads as a clean one does', async (_, entries) => {

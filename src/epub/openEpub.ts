@@ -47,9 +47,8 @@ export async function openEpub(source: ByteSource): Promise<Epub> {
   const types = new Map([...book.manifest.values()].map((item) => [item.href, item.mediaType]))
   const mediaTypeOf = (href: string) => types.get(href) ?? mediaTypeByName(href)
   const pages = new Set(spine.map(({ href }) => href))
-  const withoutAudio = archive.entries.filter(
-    ({ name }) => pages.has(name) || !isAudioType(mediaTypeOf(name)),
-  )
+  const isAudio = (href: string) => [mediaTypeOf(href), mediaTypeByName(href)].some(isAudioType)
+  const withoutAudio = archive.entries.filter(({ name }) => pages.has(name) || !isAudio(name))
   for (const entry of withoutAudio) if (isTextType(mediaTypeOf(entry.name))) checkTextSize(entry)
   checkSizeWithoutAudio(withoutAudio.reduce((sum, entry) => sum + entry.size, 0))
   // A spine may name one file any number of times.

@@ -1,4 +1,4 @@
-import { decodeHTMLStrict } from 'entities/decode'
+import { decodeHTML, decodeHTMLAttribute } from 'entities/decode'
 import type { MarkupElement } from './markup'
 
 /** Deeper elements become siblings, as in browsers, so that no walk overflows the stack. */
@@ -23,7 +23,8 @@ const HTML_ENDED_BY = new Map([
   ['head', setOf('body')],
 ])
 
-const decode = (text: string) => (text.includes('&') ? decodeHTMLStrict(text) : text)
+const decode = (text: string, decodeEntities: (text: string) => string) =>
+  text.includes('&') ? decodeEntities(text) : text
 
 /** Old HTML is written in capitals; SVG and NCX names are in mixed case and keep it. */
 const unshout = (name: string) => (name === name.toUpperCase() ? name.toLowerCase() : name)
@@ -86,7 +87,10 @@ function parse(text: string, asHtml: boolean) {
       const match = ATTRIBUTE.exec(text)
       if (!match) break
       attributes ??= {}
-      attributes[unshout(match[1])] ??= decode(match[2] ?? match[3] ?? match[4] ?? '')
+      attributes[unshout(match[1])] ??= decode(
+        match[2] ?? match[3] ?? match[4] ?? '',
+        decodeHTMLAttribute,
+      )
       end = ATTRIBUTE.lastIndex
     }
     end = indexOrEnd('>', end)
@@ -120,7 +124,7 @@ function parse(text: string, asHtml: boolean) {
 
   for (let at = 0; at < text.length;) {
     const tag = indexOrEnd('<', at)
-    if (tag > at) addText(decode(text.slice(at, tag)))
+    if (tag > at) addText(decode(text.slice(at, tag), decodeHTML))
     if (tag === text.length) break
     const kind = text[tag + 1]
     if (kind === '/') at = readEndTag(tag)

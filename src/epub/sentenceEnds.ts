@@ -9,7 +9,7 @@ const STOPS = '.!?…‽؟۔।॥։።፧\u037e。！？'
 /** French sets a space before its closing guillemet, and some books space their ellipses. */
 const endingOf = (stops: string) =>
   new RegExp(
-    `[${stops}](?:[${stops}${CLOSERS}]| [»›”](?![^ .,;!?${CLOSERS}])| \\.(?![^ ,;!?${CLOSERS}]))*`,
+    `[${stops}](?:[${stops}${CLOSERS}]| [»›”](?![^ .,;!?${CLOSERS}])| \\.(?![^ ,;!?${CLOSERS}])){0,40}`,
     'g',
   )
 const ENDING = endingOf(STOPS)
