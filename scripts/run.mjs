@@ -1,12 +1,9 @@
 import { spawnSync } from 'node:child_process'
 import { delimiter, resolve } from 'node:path'
 
-export const toolEnvironment = {
-  ...process.env,
-  PATH: resolve('node_modules/.bin') + delimiter + process.env.PATH,
-  EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
-}
+process.env.PATH = resolve('node_modules/.bin') + delimiter + process.env.PATH
+process.env.EXPO_OFFLINE ??= '1'
+process.env.EXPO_NO_TELEMETRY ??= '1'
 
 /**
  * Runs a command in the foreground, and ends this process if it fails.
@@ -15,6 +12,6 @@ export const toolEnvironment = {
  */
 export function run(command, ...args) {
   const shell = process.platform === 'win32'
-  const { status } = spawnSync(command, args, { stdio: 'inherit', env: toolEnvironment, shell })
+  const { status } = spawnSync(command, args, { stdio: 'inherit', shell })
   if (status !== 0) process.exit(status ?? 1)
 }
