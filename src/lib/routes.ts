@@ -6,7 +6,8 @@ const query = (params: Record<string, string | undefined>) => {
 /** Every screen's address, so that features lead to one another without importing one another. */
 export const routes = {
   library: '/',
-  notes: (bookId?: string) => `/notes${query({ bookId })}`,
+  notes: '/notes',
+  bookNotes: (id: string) => `/book/${id}/notes`,
   import: '/import',
   book: (id: string) => `/book/${id}`,
   editBook: (id: string) => `/book/${id}/edit`,

@@ -1,6 +1,6 @@
 import { useLoad } from '@/lib/useLoad'
 import { files } from '@/platform/files'
-import { Cover, hueOf } from '@/ui/Cover'
+import { Cover, hueOf, type CoverProps } from '@/ui/Cover'
 import type { Book } from './model'
 
 /** Null while it is being found, and undefined for a book without a picture. */
@@ -9,8 +9,10 @@ export function useCoverUri({ coverPath }: Book): string | null | undefined {
   return coverPath && loading ? null : value
 }
 
-export function BookCover({ book, size, round }: { book: Book; size: number; round?: boolean }) {
+type Props = { book: Book } & Omit<CoverProps, 'title' | 'hue' | 'source'>
+
+export function BookCover({ book, ...shape }: Props) {
   const uri = useCoverUri(book)
   const source = typeof uri === 'string' ? { uri } : uri
-  return <Cover title={book.title} hue={hueOf(book.id)} size={size} round={round} source={source} />
+  return <Cover title={book.title} hue={hueOf(book.id)} source={source} {...shape} />
 }

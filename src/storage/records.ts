@@ -1,5 +1,6 @@
 import * as v from 'valibot'
 import { asFailure } from '@/lib/failure'
+import { createQueue } from '@/lib/queue'
 import { createStore } from '@/lib/store'
 import type { KeyValueStore } from '@/platform/keyValue.types'
 
@@ -23,13 +24,10 @@ export type Records = ReturnType<typeof createRecords>
 export function createRecords(keyValue: KeyValueStore) {
   const unreadable = new Map<string, string | null>()
   const unreadableCount = createStore(0)
-  let lastWrite: Promise<unknown> = Promise.resolve()
+  const enqueue = createQueue()
 
-  function inTurn(work: () => Promise<void>): Promise<void> {
-    const turn = lastWrite.then(work)
-    lastWrite = turn.catch(() => 'its caller gets the failure')
-    return turn.catch((error) => Promise.reject(asFailure(error, 'Could not save your change')))
-  }
+  const inTurn = (work: () => Promise<void>) =>
+    enqueue(work).catch((error) => Promise.reject(asFailure(error, 'Could not save your change')))
 
   return {
     unreadableCount,

@@ -22,9 +22,11 @@ export interface CoverProps {
   /** Null while the picture's address is being found. Without one, the title is typeset. */
   source?: { uri: string; headers?: Record<string, string> } | null
   round?: boolean
+  /** Typesets the title at the top, clear of a button in the bottom corner. */
+  clearsCorner?: boolean
 }
 
-export function Cover({ title, hue, size, source, round }: CoverProps) {
+export function Cover({ title, hue, size, source, round, clearsCorner }: CoverProps) {
   const [brokenUri, setBrokenUri] = useState<string>()
   const borderRadius = round ? radius.pill : radius.cover
   return (
@@ -48,13 +50,13 @@ export function Cover({ title, hue, size, source, round }: CoverProps) {
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        source !== null && <Typeset title={title} size={size} />
+        source !== null && <Typeset title={title} size={size} atTop={clearsCorner} />
       )}
     </View>
   )
 }
 
-function Typeset({ title, size }: { title: string; size: number }) {
+function Typeset({ title, size, atTop }: { title: string; size: number; atTop?: boolean }) {
   const initial = [...title.trim()][0]?.toUpperCase()
   if (size < SMALLEST_TITLED_DP) {
     return (
@@ -84,8 +86,13 @@ function Typeset({ title, size }: { title: string; size: number }) {
       </Svg>
       <Text
         allowFontScaling={false}
-        numberOfLines={4}
-        style={[styles.ink, styles.title, { fontSize, lineHeight: fontSize * 1.2, margin: inset }]}
+        numberOfLines={atTop ? 3 : 4}
+        style={[
+          styles.ink,
+          styles.title,
+          atTop ? { top: 0 } : { bottom: 0 },
+          { fontSize, lineHeight: fontSize * 1.2, margin: inset },
+        ]}
       >
         {title}
       </Text>
@@ -95,5 +102,5 @@ function Typeset({ title, size }: { title: string; size: number }) {
 
 const styles = StyleSheet.create({
   ink: { fontFamily: faces.bold, color: '#f0e6d6' },
-  title: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  title: { position: 'absolute', left: 0, right: 0 },
 })

@@ -8,18 +8,19 @@ import { radius, space } from './tokens'
 interface Props {
   /** Left out, this is the error state. */
   icon?: IconName
+  iconColor?: 'gold' | 'success'
   title: string
   detail?: string
   /** What to do next: a Button. */
   children?: ReactNode
 }
 
-export function EmptyState({ icon, title, detail, children }: Props) {
+export function EmptyState({ icon, iconColor = 'gold', title, detail, children }: Props) {
   const styles = useStyles()
   return (
     <View style={styles.state} role={icon ? undefined : 'alert'}>
       <View style={styles.tile}>
-        <Icon name={icon ?? 'error-outline'} size={34} color={icon ? 'gold' : 'secondary'} />
+        <Icon name={icon ?? 'error-outline'} size={34} color={icon ? iconColor : 'secondary'} />
       </View>
       <Text variant="heading" centered style={styles.words}>
         {title}
