@@ -44,6 +44,7 @@ export function createPlayer(options: PlayerOptions) {
   const { clock, prefs, books, states, onFailure } = options
   const state = createStore<PlayerState | undefined>(undefined)
   const position = createStore(0)
+  const isOpening = createStore(false)
   const bigJumps = createSignal<BigJump>()
   let loaded: { book: Book; chapters: readonly Chapter[]; session: Session } | undefined
   let openings = 0
@@ -109,14 +110,19 @@ export function createPlayer(options: PlayerOptions) {
   /** Runs `then` on the book's new session, unless a later opening overtakes this one. */
   async function load(bookId: string, then: (session: Session) => void) {
     const opening = ++openings
-    const [contents] = await Promise.all([options.readContents(bookId), states.load()])
-    const book = books.get(bookId)
-    if (opening !== openings || !book) return
-    const session = start(book, contents)
-    then(session)
-    // A streamed book asks nothing of its server until it is played.
-    if (!isStreamed(book)) session.prepare()
-    publish()
+    isOpening.set(true)
+    try {
+      const [contents] = await Promise.all([options.readContents(bookId), states.load()])
+      const book = books.get(bookId)
+      if (opening !== openings || !book) return
+      const session = start(book, contents)
+      then(session)
+      // A streamed book asks nothing of its server until it is played.
+      if (!isStreamed(book)) session.prepare()
+      publish()
+    } finally {
+      if (opening === openings) isOpening.set(false)
+    }
   }
 
   books.subscribe(() => {
@@ -126,10 +132,9 @@ export function createPlayer(options: PlayerOptions) {
     if (book) loaded.book = book
     else close()
     publish()
-    if (hasNewFiles) {
-      load(book.id, (session) => (state.get()?.playing ? session.play() : session.checkpoint())) //
-        .catch((error) => onFailure(asFailure(error)))
-    }
+    if (!hasNewFiles) return
+    const goOn = (session: Session) => (state.get()?.playing ? session.play() : undefined)
+    load(book.id, goOn).catch((error) => onFailure(asFailure(error)))
   })
 
   const positionNow = () => loaded?.session.positionNow() ?? 0
@@ -143,6 +148,7 @@ export function createPlayer(options: PlayerOptions) {
     position: position as Readable<number>,
     /** The audio's clock, carried forward from the last status. */
     positionNow,
+    isOpening: isOpening as Readable<boolean>,
     bigJumps: { subscribe: bigJumps.subscribe },
 
     /** Without `atMs` it never seeks, and without `play` a playing book plays on. */
@@ -154,6 +160,7 @@ export function createPlayer(options: PlayerOptions) {
       }
       if (loaded?.book.id !== bookId) return load(bookId, begin)
       openings++
+      isOpening.set(false)
       begin(loaded.session)
     },
 

@@ -1,0 +1,64 @@
+import { useEffect } from 'react'
+import { AppState } from 'react-native'
+import { inBackground, unattendedFailures } from '@/lib/failure'
+import { formatClock } from '@/lib/format'
+import { files } from '@/platform/files'
+import { watchAcceleration } from '@/platform/shake'
+import { watchShortcuts } from '@/platform/shortcuts'
+import { haptics } from '@/ui/haptics'
+import { showToast } from '@/ui/toast'
+import { systemClock } from './clock'
+import { keepLockScreen } from './lockScreen'
+import { playbackPrefs } from './playbackPrefs'
+import { audioEngine, player } from './player'
+import { shakeToExtend } from './shakeToExtend'
+import { EXTENSION_MINUTES } from './sleep'
+
+/** A failure of a book that was only loaded ahead waits on the Player until Play is pressed. */
+function announceFailures() {
+  let wasPlaying = false
+  return player.state.subscribe(() => {
+    const { failure, playing = false } = player.state.get() ?? {}
+    if (failure && wasPlaying) unattendedFailures.emit(failure)
+    wasPlaying = playing
+  })
+}
+
+function connect() {
+  const appState = AppState.addEventListener('change', player.checkpoint)
+  const stops = [
+    () => appState.remove(),
+    announceFailures(),
+    keepLockScreen({
+      state: player.state,
+      prefs: playbackPrefs,
+      uriOf: files.uriOf,
+      show: (nowPlaying) => audioEngine().showNowPlaying(nowPlaying),
+    }),
+    shakeToExtend({
+      player,
+      prefs: playbackPrefs,
+      clock: systemClock,
+      watchAcceleration,
+      onExtended() {
+        haptics.heavy()
+        showToast({ message: `${EXTENSION_MINUTES} minutes added to the sleep timer` })
+      },
+    }),
+    player.bigJumps.subscribe(({ toMs, undo }) =>
+      showToast({
+        message: `Jumped to ${formatClock(toMs)}`,
+        action: { title: 'Undo', onPress: undo },
+      }),
+    ),
+    watchShortcuts({ k: player.toggle, j: () => player.skip(-1), l: () => player.skip(1) }),
+  ]
+  inBackground(player.restore(), 'Could not open your last book')
+  return () => stops.forEach((stop) => stop())
+}
+
+/** Joins the player to the system. Mount it once, outside every error boundary. */
+export function AudioHost() {
+  useEffect(connect, [])
+  return null
+}

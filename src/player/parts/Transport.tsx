@@ -1,0 +1,72 @@
+import { View } from 'react-native'
+import { clamp } from '@/lib/numbers'
+import { haptics } from '@/ui/haptics'
+import { IconButton } from '@/ui/IconButton'
+import { themedStyles } from '@/ui/theme'
+import { space } from '@/ui/tokens'
+import { player } from '../player'
+import { PlayButton } from './PlayButton'
+import { SkipButton } from './SkipButton'
+
+const PLAY_DP = { min: 56, max: 84 }
+/** What the other four buttons and their gaps need. */
+const BESIDE_PLAY_DP = 224
+
+interface Props {
+  bookId: string
+  hasNextChapter: boolean
+  width: number
+}
+
+export function Transport({ bookId, hasNextChapter, width }: Props) {
+  const styles = useStyles()
+  const chapterButton = (go: () => void) => ({
+    bare: true,
+    size: 32,
+    style: styles.chapter,
+    onPress() {
+      haptics.light()
+      go()
+    },
+  })
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon="skip-previous"
+        label="Previous chapter"
+        {...chapterButton(player.previousChapter)}
+      />
+      <SkipButton direction={-1} size={30} style={styles.skip} />
+      <PlayButton
+        glows
+        bookId={bookId}
+        size={clamp(width - BESIDE_PLAY_DP, PLAY_DP.min, PLAY_DP.max)}
+      />
+      <SkipButton direction={1} size={30} style={styles.skip} />
+      <IconButton
+        icon="skip-next"
+        label="Next chapter"
+        disabled={!hasNextChapter}
+        {...chapterButton(player.nextChapter)}
+      />
+    </View>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingTop: space.xs,
+    paddingBottom: space.lg,
+  },
+  chapter: { width: 60, height: 60, flexShrink: 1 },
+  skip: {
+    width: 54,
+    height: 54,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.control,
+  },
+}))

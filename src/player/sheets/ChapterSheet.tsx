@@ -1,0 +1,87 @@
+import { FlashList } from '@shopify/flash-list'
+import { useMemo, useState } from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { fold, matcherFor } from '@/lib/text'
+import { haptics } from '@/ui/haptics'
+import { SearchField } from '@/ui/SearchField'
+import { Sheet } from '@/ui/Sheet'
+import { Text } from '@/ui/Text'
+import { space } from '@/ui/tokens'
+import type { PlayerState } from '../createPlayer'
+import { player } from '../player'
+import { CHAPTER_ROW_DP, ChapterRow } from './ChapterRow'
+import type { SheetProps } from './parts'
+
+const SEARCH_FROM_CHAPTERS = 50
+
+export function ChapterSheet({ state, ...sheet }: SheetProps & { state: PlayerState }) {
+  return (
+    <Sheet {...sheet} overline={state.book.title} title="Chapters" height={0.7}>
+      <ChapterList state={state} onChosen={sheet.onClose} />
+    </Sheet>
+  )
+}
+
+function ChapterList({ state, onChosen }: { state: PlayerState; onChosen(): void }) {
+  const { chapters, chapterIndex, finished } = state
+  const current = finished ? chapters.length : chapterIndex
+  const { bottom } = useSafeAreaInsets()
+  const [query, setQuery] = useState('')
+  const [rowsAbove, setRowsAbove] = useState<number>()
+  const found = useMemo(() => {
+    const matches = matcherFor(query)
+    const all = [...chapters.keys()]
+    return query
+      ? all.filter((index) => matches(`${index + 1} ${fold(chapters[index].title)}`))
+      : all
+  }, [chapters, query])
+
+  return (
+    <>
+      {chapters.length >= SEARCH_FROM_CHAPTERS && (
+        <SearchField
+          label={`Search ${chapters.length} chapters`}
+          value={query}
+          onChangeText={setQuery}
+        />
+      )}
+      <View
+        style={{ flex: 1 }}
+        onLayout={({ nativeEvent: { layout } }) =>
+          setRowsAbove(Math.floor(layout.height / CHAPTER_ROW_DP / 2))
+        }
+      >
+        {!!rowsAbove && (
+          <FlashList
+            // Each search starts at its top, and clearing it returns to the current chapter.
+            key={query}
+            data={found}
+            extraData={current}
+            initialScrollIndex={query ? 0 : Math.max(0, chapterIndex - rowsAbove)}
+            keyExtractor={String}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ paddingBottom: bottom + space.xl }}
+            ListEmptyComponent={
+              <Text color="secondary" centered>
+                No chapter matches. Try a number, or fewer words.
+              </Text>
+            }
+            renderItem={({ item: index }) => (
+              <ChapterRow
+                chapter={chapters[index]}
+                number={index + 1}
+                standing={index < current ? 'heard' : index === current ? 'current' : 'ahead'}
+                onPress={() => {
+                  haptics.light()
+                  player.seek(chapters[index].startMs)
+                  onChosen()
+                }}
+              />
+            )}
+          />
+        )}
+      </View>
+    </>
+  )
+}
