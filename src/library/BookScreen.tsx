@@ -1,5 +1,7 @@
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { MiniPlayer } from '@/player/MiniPlayer'
+import { Dock } from '@/ui/Dock'
 import { BookDetail } from './BookDetail'
 import { withRouteBook } from './withRouteBook'
 
@@ -8,7 +10,9 @@ export const BookScreen = withRouteBook(function BookAlone({ book }) {
   return (
     <View style={{ flex: 1 }}>
       <BookDetail book={book} />
-      <View style={{ position: 'absolute', left: 0, right: 0, bottom }}>{/*DOCK*/}</View>
+      <Dock bottom={bottom}>
+        <MiniPlayer />
+      </Dock>
     </View>
   )
 })

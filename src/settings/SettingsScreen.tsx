@@ -5,6 +5,7 @@ import { inBackground } from '@/lib/failure'
 import { formatCount } from '@/lib/format'
 import { routes } from '@/lib/routes'
 import { useStore } from '@/lib/useStore'
+import { PlaybackSettings } from '@/player/PlaybackSettings'
 import { ProSettings } from '@/pro/ProSettings'
 import { database } from '@/storage/database'
 import { Group } from '@/ui/Group'
@@ -33,6 +34,7 @@ export function SettingsScreen() {
           detail="Damaged, or written by a newer Margent. They are kept, and the rest works as usual."
         />
       )}
+      <PlaybackSettings />
       <Group title="Reading">
         <Row
           icon="text-fields"
