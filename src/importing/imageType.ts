@@ -1,3 +1,5 @@
+import { Failure } from '@/lib/failure'
+
 const SIGNATURES = {
   jpg: /^\xff\xd8\xff/,
   png: /^\x89PNG/,
@@ -8,10 +10,13 @@ const SIGNATURES = {
   heic: /^[^]{4}ftyp(hei[cx]|mif1)/,
 }
 
-export const IMAGE_SIGNATURE_BYTES = 12
+const IMAGE_SIGNATURE_BYTES = 12
 
 /** The extension that fits a picture's first bytes. Tags and file names often state another. */
 export function imageTypeOf(bytes: Uint8Array): string | undefined {
   const start = String.fromCharCode(...bytes.subarray(0, IMAGE_SIGNATURE_BYTES))
   return Object.entries(SIGNATURES).find(([, signature]) => signature.test(start))?.[0]
 }
+
+export const notAPicture = () =>
+  new Failure('This file is not a picture', 'Choose a JPEG, PNG or WebP image.')

@@ -32,7 +32,8 @@ async function readLength(source: ByteSource, moov: Box, parts: Box[], audio: Tr
   const wholeMs = Math.round(indexed.wholeMs + (fragments?.wholeMs ?? 0))
   const durationMs = Math.round(indexed.presentMs + (fragments?.presentMs ?? 0))
   if (durationMs === 0) {
-    throw new Unreadable(wholeMs > 0 || moov.end > source.size ? CAUSES.incomplete : CAUSES.noAudio)
+    const listsAudio = wholeMs > 0 || audio.tables.chunks.rows > 0 || moov.end > source.size
+    throw new Unreadable(listsAudio ? CAUSES.incomplete : CAUSES.noAudio)
   }
   const length: AudioLength = { durationMs }
   // The fragments that are missing altogether have no stated length.

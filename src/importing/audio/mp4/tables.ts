@@ -29,7 +29,7 @@ export interface Sample {
 }
 
 async function tableOf(source: ByteSource, box: Box | undefined, rowBytes: number, countAt = 4) {
-  if (!box) return { start: 0, rows: 0, rowBytes }
+  if (!box || box.end - box.start < countAt + 4) return { start: 0, rows: 0, rowBytes }
   const start = box.start + countAt + 4
   const stated = (await fieldsOf(source, box, countAt + 4)).getUint32(countAt)
   const room = Math.floor((Math.min(box.end, source.size) - start) / rowBytes)
@@ -38,8 +38,8 @@ async function tableOf(source: ByteSource, box: Box | undefined, rowBytes: numbe
 
 export async function readSampleTables(source: ByteSource, boxes: Box[]): Promise<SampleTables> {
   const sizeBox = named(boxes, 'stsz')
-  const sizeFields = sizeBox && (await fieldsOf(source, sizeBox, 12))
-  const fixedSize = sizeFields?.getUint32(4) ?? 0
+  const sizeFields = await fieldsOf(source, sizeBox, 12)
+  const fixedSize = sizeFields.byteLength === 12 ? sizeFields.getUint32(4) : 0
   const sizes = await tableOf(source, sizeBox, 4, 8)
   const wideChunks = named(boxes, 'co64')
   return {
@@ -48,7 +48,7 @@ export async function readSampleTables(source: ByteSource, boxes: Box[]): Promis
     chunks: await tableOf(source, wideChunks ?? named(boxes, 'stco'), wideChunks ? 8 : 4),
     sizes,
     fixedSize,
-    sampleCount: sizeFields && fixedSize > 0 ? sizeFields.getUint32(8) : sizes.rows,
+    sampleCount: fixedSize > 0 ? sizeFields.getUint32(8) : sizes.rows,
   }
 }
 
