@@ -12,20 +12,24 @@ interface Answer {
 type Post = (message: unknown) => void
 type Method = (argument: never) => Promise<unknown>
 
+export type Call<Api extends Record<keyof Api, Method>> = <Name extends keyof Api>(
+  name: Name,
+  ...argument: Parameters<Api[Name]>
+) => ReturnType<Api[Name]>
+
 /** Calls the functions of `Api` across a message channel. Hand every answer to `receive`. */
 export function createCaller<Api extends Record<keyof Api, Method>>(post: Post) {
   const waiting = new Map<number, (answer: Answer) => void>()
   let lastId = 0
+  const call = (name: keyof Api, argument?: unknown) =>
+    new Promise((resolve, reject) => {
+      waiting.set(++lastId, ({ result, failure }) =>
+        failure ? reject(new Failure(failure.message, failure.detail)) : resolve(result),
+      )
+      post({ id: lastId, name, argument })
+    })
   return {
-    call: <Name extends keyof Api>(name: Name, ...[argument]: Parameters<Api[Name]>) =>
-      new Promise<Awaited<ReturnType<Api[Name]>>>((resolve, reject) => {
-        waiting.set(++lastId, ({ result, failure }) =>
-          failure
-            ? reject(new Failure(failure.message, failure.detail))
-            : resolve(result as Awaited<ReturnType<Api[Name]>>),
-        )
-        post({ id: lastId, name, argument })
-      }),
+    call: call as Call<Api>,
     receive(message: unknown) {
       const answer = message as Answer
       waiting.get(answer.id)?.(answer)
