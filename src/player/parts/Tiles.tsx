@@ -1,10 +1,15 @@
 import { router } from 'expo-router'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { companions } from '@/companion/companions'
 import { routes } from '@/lib/routes'
+import { noteThisMoment } from '@/notes/capture'
+import { useRecord } from '@/storage/useCollection'
 import { ActionTile } from '@/ui/ActionTile'
+import { showToast } from '@/ui/toast'
 import { space } from '@/ui/tokens'
 import type { PlayerState } from '../createPlayer'
+import { player } from '../player'
 import { ChapterSheet } from '../sheets/ChapterSheet'
 import { SleepSheet } from '../sheets/SleepSheet'
 import { SpeedSheet } from '../sheets/SpeedSheet'
@@ -20,6 +25,15 @@ export function Tiles({ state, readAlong }: { state: PlayerState; readAlong?: Re
   const { book, speed, sleep } = state
   const [sheet, setSheet] = useState<'chapters' | 'speed' | 'sleep'>()
   const close = () => setSheet(undefined)
+  const hasText = useRecord(companions, book.id) !== undefined
+
+  function openReader() {
+    if (hasText) return router.navigate(routes.reader(book.id, { follow: true }))
+    showToast({
+      message: 'Reading along needs the book’s EPUB',
+      action: { title: 'Attach', onPress: () => router.navigate(routes.book(book.id)) },
+    })
+  }
 
   return (
     <View style={styles.row}>
@@ -42,8 +56,14 @@ export function Tiles({ state, readAlong }: { state: PlayerState; readAlong?: Re
         icon="auto-stories"
         title="Read along"
         style={styles.tile}
-        onPress={() => router.navigate(routes.reader(book.id, { follow: true }))}
+        onPress={openReader}
         {...readAlong}
+      />
+      <ActionTile
+        icon="edit-note"
+        title="Note"
+        style={styles.tile}
+        onPress={() => noteThisMoment(book.id, player.positionNow())}
       />
       <ChapterSheet state={state} open={sheet === 'chapters'} onClose={close} />
       <SpeedSheet open={sheet === 'speed'} onClose={close} />
