@@ -13,7 +13,7 @@ export async function pickWith(page: Page, name: string, paths: string | string[
 /** Opens Import from the library, unless it is open, and picks files or one folder. */
 export async function pickAudio(page: Page, audio: string[] | string) {
   const { pathname } = new URL(page.url())
-  if (pathname === '/') await button(page, 'Import').click()
+  if (pathname === '/') await button(page, 'Import').first().click()
   else if (pathname !== '/import') await page.goto('/import')
   await pickWith(page, Array.isArray(audio) ? 'Choose audio files' : 'Choose a folder', audio)
 }

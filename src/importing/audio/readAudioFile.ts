@@ -4,7 +4,7 @@ import { CAUSES, Unreadable, type AudioFacts } from './facts'
 import { readMp3 } from './mp3/readMp3'
 import { readMp4 } from './mp4/readMp4'
 
-const MP4_START = /^[^]{4}(ftyp|moov|mdat|free|skip|wide)/
+export const MP4_START = /^[^]{4}(ftyp|moov|mdat|free|skip|wide)/
 const AUDIBLE_START = /^[^]{4}\x57\x90\x75\x36/
 const WEB_PAGE_START = /^\s*<(!doctype|html|\?xml)/i
 const OTHER_FORMATS = { FLAC: /^fLaC/, Ogg: /^OggS/, WMA: /^\x30\x26\xb2\x75/, WebM: /^\x1a\x45/ }

@@ -66,7 +66,7 @@ async function probe(source: ByteSource, { first }: Stream, at: number) {
  * The length of a constant-bitrate stream, from a few probes. Each must find the first frame's
  * bitrate, at the very byte where that bitrate puts a frame: one odd frame before it shifts that.
  */
-async function measureConstant(source: ByteSource, stream: Stream) {
+export async function measureConstant(source: ByteSource, stream: Stream) {
   const { first, start, end } = stream
   // The lowest bitrate is also how a VBR file codes silence.
   if (end - start < SMALLEST_PROBED_BYTES || first.bitrateIndex === 1) return undefined
@@ -84,7 +84,7 @@ async function measureConstant(source: ByteSource, stream: Stream) {
   if (!frameSize || stop === undefined) return undefined
   const endsInFrame = stop > end
   const frames = Math.round((stop - start) / frameSize) - (endsInFrame ? 1 : 0)
-  return { durationMs: frames * msOfFrame(first), endsInFrame }
+  return { durationMs: frames * msOfFrame(first), endsInFrame, frameSize }
 }
 
 async function endsWithAudio(source: ByteSource, { start, end }: Stream) {

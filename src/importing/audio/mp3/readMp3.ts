@@ -11,7 +11,7 @@ const MAX_LEADING_TAGS = 4
 const MAX_JUNK_BYTES = 4 * 1024 * 1024
 
 /** A tagger may put its tag in front of an older one. */
-async function readLeadingTags(source: ByteSource) {
+export async function readLeadingTags(source: ByteSource) {
   const tags: Id3Tag[] = []
   let end = 0
   for (let tag = await readId3Header(source, 0); tag; tag = await readId3Header(source, end)) {

@@ -36,9 +36,18 @@ function readHeader(fields: DataView, fragment: Box, defaults: Defaults) {
   }
 }
 
+/** A run may claim billions of samples, so a visitor throws when it has had enough. */
+type VisitSample = (sample: { offset: number; size: number; ticks: number }) => void
+
 type Header = ReturnType<typeof readHeader>
 
-function measureRun(fields: DataView, header: Header, follows: number, fileSize: number) {
+function measureRun(
+  fields: DataView,
+  header: Header,
+  follows: number,
+  fileSize: number,
+  visit?: VisitSample,
+) {
   const count = fields.getUint32(4)
   const lead = fieldPlacer(fields.getUint32(0), 8)
   const offsetAt = lead.place(RUN.offset)
@@ -46,7 +55,7 @@ function measureRun(fields: DataView, header: Header, follows: number, fileSize:
   const row = fieldPlacer(fields.getUint32(0), 0)
   const [ticksAt, sizeAt] = [RUN.ticks, RUN.size, RUN.flags, RUN.delay].map((f) => row.place(f))
   let end = offsetAt ? header.base + fields.getInt32(offsetAt) : follows
-  if (row.end === 0) {
+  if (row.end === 0 && !visit) {
     const fitting = Math.max(0, Math.min(count, Math.floor((fileSize - end) / (header.size || 1))))
     end += count * header.size
     return { whole: count * header.ticks, present: fitting * header.ticks, end }
@@ -55,14 +64,17 @@ function measureRun(fields: DataView, header: Header, follows: number, fileSize:
   let present = 0
   for (let index = 0, at = lead.end; index < count; index++, at += row.end) {
     if (at + row.end > fields.byteLength) throw new RangeError('A run is longer than its box')
-    whole += ticksAt === undefined ? header.ticks : fields.getUint32(at + ticksAt)
-    end += sizeAt === undefined ? header.size : fields.getUint32(at + sizeAt)
+    const ticks = ticksAt === undefined ? header.ticks : fields.getUint32(at + ticksAt)
+    const size = sizeAt === undefined ? header.size : fields.getUint32(at + sizeAt)
+    visit?.({ offset: end, size, ticks })
+    whole += ticks
+    end += size
     if (end <= fileSize) present = whole
   }
   return { whole, present, end }
 }
 
-async function readDefaults(source: ByteSource, extension: Box[], track: Track) {
+export async function readDefaults(source: ByteSource, extension: Box[], track: Track) {
   for (const box of extension.filter(({ type }) => type === 'trex')) {
     const fields = await fieldsOf(source, box, 20)
     if (fields.getUint32(4) === track.id) {
@@ -70,6 +82,32 @@ async function readDefaults(source: ByteSource, extension: Box[], track: Track) 
     }
   }
   return { ticks: 0, size: 0 }
+}
+
+/** The ticks that one `moof` box lists for the track, and those whose bytes are in the file. */
+export async function measureFragment(
+  source: ByteSource,
+  moof: Box,
+  track: Track,
+  defaults: Defaults,
+  visit?: VisitSample,
+) {
+  let whole = 0
+  let present = 0
+  for (const part of (await childrenOf(source, moof)).filter(({ type }) => type === 'traf')) {
+    const boxes = await childrenOf(source, part)
+    const fields = await fieldsOf(source, named(boxes, 'tfhd'), 40)
+    if (fields.getUint32(4) !== track.id) continue
+    const header = readHeader(fields, moof, defaults)
+    let follows = header.base
+    for (const runBox of boxes.filter(({ type }) => type === 'trun')) {
+      const run = measureRun(await fieldsOf(source, runBox), header, follows, source.size, visit)
+      whole += run.whole
+      present += run.present
+      follows = run.end
+    }
+  }
+  return { whole, present }
 }
 
 /** A fragmented file lists its samples piece by piece, after the movie box. */
@@ -80,19 +118,9 @@ export async function readFragmentLength(source: ByteSource, moov: Box, mvex: Bo
   let box = await readBox(source, moov.end, source.size)
   for (; box && box.end <= source.size; box = await readBox(source, box.end, source.size)) {
     if (box.type !== 'moof') continue
-    for (const part of (await childrenOf(source, box)).filter(({ type }) => type === 'traf')) {
-      const boxes = await childrenOf(source, part)
-      const fields = await fieldsOf(source, named(boxes, 'tfhd'), 40)
-      if (fields.getUint32(4) !== track.id) continue
-      const header = readHeader(fields, box, defaults)
-      let follows = header.base
-      for (const runBox of boxes.filter(({ type }) => type === 'trun')) {
-        const run = measureRun(await fieldsOf(source, runBox), header, follows, source.size)
-        whole += run.whole
-        present += run.present
-        follows = run.end
-      }
-    }
+    const fragment = await measureFragment(source, box, track, defaults)
+    whole += fragment.whole
+    present += fragment.present
   }
   const msPerTick = 1000 / track.ticksPerSecond
   return {

@@ -11,7 +11,7 @@ import { readTickRate, readTrack, type Track } from './tracks'
 
 const MAX_TRACKS = 32
 
-async function readMovie(source: ByteSource) {
+export async function readMovie(source: ByteSource) {
   const file = { type: '', headerStart: 0, start: 0, end: Number.MAX_SAFE_INTEGER }
   const moov = named(await childrenOf(source, file), 'moov')
   if (!moov) throw new Unreadable(CAUSES.noIndex)

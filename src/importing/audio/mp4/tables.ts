@@ -74,7 +74,7 @@ export async function eachRow(
   }
 }
 
-const offsetIn = (page: DataView, row: number, { rowBytes }: Table) =>
+export const offsetIn = (page: DataView, row: number, { rowBytes }: Table) =>
   rowBytes === 8 ? uint64At(page, row * 8) : page.getUint32(row * 4)
 
 export const chunkOffset = async (source: ByteSource, { chunks }: SampleTables, chunk: number) =>

@@ -9,7 +9,7 @@ const VALUE_AT = 8
 const UTF16_TYPE = 2
 const MAX_VALUE_BYTES = 2048
 
-async function readItems(source: ByteSource, meta: Box | undefined) {
+export async function readItems(source: ByteSource, meta: Box | undefined) {
   // QuickTime's kind of this box has no version before its children.
   const isBare = charsAt(await bytesOf(source, meta, 8), 4, 4) === 'hdlr'
   return childrenOf(source, named(await childrenOf(source, meta, isBare ? 0 : 4), 'ilst'))
