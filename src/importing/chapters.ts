@@ -29,7 +29,8 @@ function withoutPlaceholders(files: readonly DraftFile[]): Mark[][] {
     files.filter(({ marks }) => marks.length === 1),
     ({ marks }) => marks[0].title,
   )
-  const isPlaceholder = ({ title }: Mark) => !title || (lone.get(title)?.length ?? 0) > 1
+  const isPlaceholder = ({ title }: Mark) =>
+    !title || (!CONTINUATION.test(title) && (lone.get(title)?.length ?? 0) > 1)
   return files.map(({ marks }) => (marks.length === 1 && isPlaceholder(marks[0]) ? [] : marks))
 }
 
@@ -65,9 +66,12 @@ function withoutContinuations(marks: Mark[]): Mark[] {
 }
 
 /** Chapters that run from 0 to the end, with no gap and none empty. */
-export function buildChapters(files: readonly DraftFile[], bookTitle: string): Chapter[] {
-  const durationMs = durationOf(files)
-  const sorted = (sharedList(files) ?? marksOnTimeline(files, bookTitle))
+export function chaptersFrom(
+  all: readonly Mark[],
+  durationMs: number,
+  bookTitle: string,
+): Chapter[] {
+  const sorted = all
     .map(({ title, startMs }) => ({ title, startMs: Math.round(startMs) }))
     .filter((mark) => mark.startMs < durationMs)
     .sort((a, b) => a.startMs - b.startMs)
@@ -82,4 +86,9 @@ export function buildChapters(files: readonly DraftFile[], bookTitle: string): C
     startMs: index === 0 ? 0 : startMs,
     endMs: marks[index + 1]?.startMs ?? durationMs,
   }))
+}
+
+export function buildChapters(files: readonly DraftFile[], bookTitle: string): Chapter[] {
+  const marks = sharedList(files) ?? marksOnTimeline(files, bookTitle)
+  return chaptersFrom(marks, durationOf(files), bookTitle)
 }
