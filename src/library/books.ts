@@ -23,8 +23,8 @@ export const writeContents = (bookId: string, contents: BookContents) =>
   writeJsonFile(contentsPathOf(bookId), contents)
 
 async function erase(bookId: string) {
-  await database.removeOwnedBy(bookId)
-  await files.remove(folderOf(bookId))
+  // Side by side: on a full disk the records may fail to go, and the files must go all the same.
+  await Promise.all([database.removeOwnedBy(bookId), files.remove(folderOf(bookId))])
   await unfinished.remove(`book:${bookId}`)
 }
 
@@ -50,7 +50,8 @@ export async function addBook(fill: (bookId: string) => Promise<NewBook>): Promi
 
 /** Removes the book's folder and every record that is keyed by its id. */
 export async function removeBook(bookId: string) {
-  await unfinished.save({ bookId, step: 'removing' })
+  // Deleting is how a full disk is cured, so it goes ahead even if this cannot be written.
+  await Promise.allSettled([unfinished.save({ bookId, step: 'removing' })])
   await erase(bookId)
 }
 
