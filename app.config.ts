@@ -14,6 +14,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     infoPlist: {
       // A server or an AI provider at home often has no certificate; the app asks before using one.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
@@ -46,6 +47,7 @@ const config: ExpoConfig = {
     ],
     ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
     './plugins/withStorageCap.js',
+    '@bacons/apple-targets',
   ],
 }
 

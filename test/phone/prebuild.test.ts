@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process'
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join, resolve } from 'node:path'
 
@@ -9,7 +9,7 @@ const written = (path) => readFileSync(join(project, path), 'utf8')
 
 beforeAll(() => {
   for (const name of ['package.json', 'app.config.ts', 'assets', 'plugins', 'targets']) {
-    if (existsSync(name)) cpSync(name, join(project, name), { recursive: true })
+    cpSync(name, join(project, name), { recursive: true })
   }
   symlinkSync(resolve('node_modules'), join(project, 'node_modules'))
   execFileSync(resolve('node_modules/.bin/expo'), ['prebuild', '--no-install'], {
@@ -56,6 +56,13 @@ describe('the iOS project', () => {
 
   test('plays in the background', () => {
     expect(plist()).toContain('<key>UIBackgroundModes</key><array><string>audio</string>')
+  })
+
+  test('has the watch app as a target of its own', () => {
+    const targets = written('ios/Margent.xcodeproj/project.pbxproj')
+    expect(targets).toContain('SDKROOT = watchos')
+    expect(targets).toContain('INFOPLIST_KEY_WKCompanionAppBundleIdentifier = app.margent.player')
+    expect(targets).toContain('Embed Watch Content')
   })
 
   test('asks for neither microphone, motion nor face', () => {
