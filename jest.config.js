@@ -1,10 +1,6 @@
 const aliases = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' }
 
-const esmPackages = [
-  'htmlparser2|domhandler|domutils|domelementtype|dom-serializer|entities',
-  'music-metadata|strtok3|token-types|uint8array-extras|file-type|@tokenizer|@borewit|win-guid',
-  'media-typer|content-type|mediabunny|any-ascii|@exodus|@noble',
-].join('|')
+const esmPackages = 'entities|any-ascii|@exodus|@noble'
 
 /** Logic runs on plain Node, with storage and files in memory. */
 const logic = {
@@ -16,6 +12,7 @@ const logic = {
   testEnvironmentOptions: { customExportConditions: ['node', 'node-addons', 'module-sync'] },
   moduleNameMapper: {
     '^@/platform/(keyValue|files|ids|secrets)$': '<rootDir>/test/fakes/$1',
+    '^@/platform/digest$': '<rootDir>/src/platform/digest.web',
     ...aliases,
   },
   sandboxInjectedGlobals: ['Math'],

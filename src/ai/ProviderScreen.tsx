@@ -1,5 +1,6 @@
 import { useState } from 'react'
-import { asFailure, Failure } from '@/lib/failure'
+import { addressProblem } from '@/lib/address'
+import { Failure } from '@/lib/failure'
 import { useLoad } from '@/lib/useLoad'
 import { acceptAddress } from '@/settings/acceptAddress'
 import { Button } from '@/ui/Button'
@@ -38,15 +39,13 @@ function ProviderForm({ saved, unread }: { saved: Provider; unread?: Failure }) 
 
   async function checked(): Promise<Provider | undefined> {
     const model = form.model.trim()
-    const found: Partial<Provider> = model ? {} : { model: 'Enter the model’s name' }
-    let baseUrl = ''
-    try {
-      baseUrl = baseUrlOf(form.baseUrl)
-    } catch (error) {
-      found.baseUrl = asFailure(error).message
+    const found = {
+      baseUrl: addressProblem(form.baseUrl),
+      model: model ? undefined : 'Enter the model’s name',
     }
     setErrors(found)
     if (found.baseUrl || found.model) return undefined
+    const baseUrl = baseUrlOf(form.baseUrl)
     const trusted = baseUrl === saved.baseUrl || LOOPBACK.test(baseUrl)
     if (!trusted && !(await acceptAddress(baseUrl, 'your key and your notes'))) return undefined
     return { baseUrl, model, apiKey: form.apiKey.trim() }

@@ -35,10 +35,8 @@ test.each([
   ['The provider is busy', (_, response) => sendJson(response, {}, 429)],
   ['The provider refused the request', (_, response) => sendJson(response, {}, 500)],
   ['not understood', (_, response) => response.end('<html>')],
-  [
-    'not understood',
-    (_, response) => response.writeHead(200, { 'Content-Length': 2 ** 27 }).write('{'),
-  ],
+  ['too large', (_, response) => response.writeHead(200, { 'Content-Length': 2 ** 27 }).write('{')],
+  ['leads on to another', (_, response) => response.writeHead(307, { Location: '/x' }).end()],
   ['an empty reply', saying(null)],
   ['could not be reached', (_, response) => response.destroy()],
 ])('a bad answer says "%s"', async (message, handle) => {

@@ -39,7 +39,9 @@ const STATUS_MESSAGES: Record<number, string | undefined> = {
   429: 'The provider is busy, or your quota is used up',
 }
 
-function inProviderWords({ problem, status = 0, detail }: RequestFailure): Failure {
+function inProviderWords(failure: RequestFailure): Failure {
+  const { problem, status = 0, detail } = failure
+  if (problem === 'redirected' || problem === 'tooLarge') return failure
   if (problem === 'timeout') return new Failure('Provider not responding')
   if (problem === 'unreachable') return new Failure('The provider could not be reached')
   if (problem !== 'status') return new Failure('The provider’s reply was not understood')

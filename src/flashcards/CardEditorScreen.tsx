@@ -1,9 +1,9 @@
 import { Redirect } from 'expo-router'
 import { useState } from 'react'
 import { routes } from '@/lib/routes'
-import { BookChips } from '@/library/BookChips'
 import { books } from '@/library/books'
 import { Button } from '@/ui/Button'
+import { ChipRow } from '@/ui/ChipRow'
 import { confirm } from '@/ui/confirm'
 import { Notice } from '@/ui/Notice'
 import { Screen } from '@/ui/Screen'
@@ -52,7 +52,8 @@ function CardEditor({ given }: { given: CardDraft | Flashcard }) {
     >
       {failure && <Notice message={failure.message} detail={failure.detail} />}
       {!given.bookId && (
-        <BookChips
+        <ChipRow
+          label="Book"
           choices={books.all()}
           chosenId={card.bookId}
           onChoose={(bookId) => setCard({ ...card, bookId })}

@@ -34,3 +34,18 @@ export async function withSource<T>(
     source.close()
   }
 }
+
+/** Runs `fill` on a sink and closes it afterwards, or releases it on a failure. */
+export async function withSink(
+  opening: Promise<ByteSink>,
+  fill: (sink: ByteSink) => Promise<void>,
+) {
+  const sink = await opening
+  try {
+    await fill(sink)
+  } catch (error) {
+    await Promise.allSettled([sink.abort()])
+    throw error
+  }
+  await sink.close()
+}

@@ -24,6 +24,9 @@ export const routes = {
   generateCards: (bookId: string) => `/deck/${bookId}/generate`,
   paywall: '/paywall',
   servers: '/servers',
+  /** Without an id it adds a server. */
+  serverLogin: (id?: string) => `/servers/login${query({ id })}`,
+  server: (id: string) => `/servers/${id}`,
   readingSettings: '/settings/reading',
   aiSettings: '/settings/ai',
   licences: '/settings/licences',

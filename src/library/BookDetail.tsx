@@ -10,6 +10,7 @@ import { routes } from '@/lib/routes'
 import { useLoad } from '@/lib/useLoad'
 import { player } from '@/player/player'
 import { chapterIndexAt } from '@/player/timeline'
+import { ServerBookCard } from '@/server/ServerBookCard'
 import { Button } from '@/ui/Button'
 import { hueOf } from '@/ui/Cover'
 import { goBack } from '@/ui/goBack'
@@ -64,6 +65,7 @@ export function BookDetail({ book, inPane }: { book: Book; inPane?: boolean }) {
         </Text>
       </View>
       <ListeningCard book={book} />
+      <ServerBookCard book={book} />
       <CompanionCard book={book} />
       <Text variant="heading" style={styles.heading}>
         Chapters

@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list'
 import { useDeferredValue, useMemo, useState } from 'react'
 import { View } from 'react-native'
 import { inBackground } from '@/lib/failure'
-import { BookChips } from '@/library/BookChips'
 import { books } from '@/library/books'
 import type { Book } from '@/library/model'
 import { withRouteBook } from '@/library/withRouteBook'
@@ -11,6 +10,7 @@ import { withPro } from '@/pro/entitlement'
 import { useCollection } from '@/storage/useCollection'
 import { useCollectionInFront } from '@/storage/useCollectionInFront'
 import { Chip } from '@/ui/Chip'
+import { ChipRow } from '@/ui/ChipRow'
 import { EmptyState } from '@/ui/EmptyState'
 import { useLayout } from '@/ui/layout'
 import { Screen } from '@/ui/Screen'
@@ -64,7 +64,8 @@ export function NotesScreen({ book }: { book?: Book }) {
         {!all && <Skeleton height={120} />}
         {hasNotes && <SearchField label="Search notes" value={query} onChangeText={setQuery} />}
         {hasNotes && !book && (
-          <BookChips
+          <ChipRow
+            label="Book"
             choices={[ALL_BOOKS, ...noted]}
             chosenId={only?.id ?? ALL_BOOKS.id}
             onChoose={setChosenId}

@@ -1,6 +1,8 @@
 import Constants from 'expo-constants'
 import { router } from 'expo-router'
+import { AccountSettings } from '@/account/AccountSettings'
 import { providerSetting } from '@/ai/provider'
+import { AlignmentSettings } from '@/alignment/device/AlignmentSettings'
 import { inBackground } from '@/lib/failure'
 import { formatCount } from '@/lib/format'
 import { routes } from '@/lib/routes'
@@ -42,7 +44,7 @@ export function SettingsScreen() {
           help="Font, size, spacing, theme and highlight"
           onPress={() => router.push(routes.readingSettings)}
         />
-        {/*ALIGN*/}
+        <AlignmentSettings />
       </Group>
       <Group title="Appearance">
         <Row icon="palette" title="App theme">
@@ -69,7 +71,7 @@ export function SettingsScreen() {
           onPress={() => router.push(routes.aiSettings)}
         />
       </Group>
-      {/*ACCOUNT*/}
+      <AccountSettings />
       <ProSettings />
       <Group title="About">
         <Row

@@ -1,17 +1,18 @@
 import { FlashList } from '@shopify/flash-list'
 import { View } from 'react-native'
-import { Chip } from '@/ui/Chip'
-import { space, TARGET_DP } from '@/ui/tokens'
+import { Chip } from './Chip'
+import { space, TARGET_DP } from './tokens'
 
 interface Props {
+  label: string
   choices: readonly { id: string; title: string }[]
-  chosenId: string
+  chosenId?: string
   onChoose(id: string): void
 }
 
-export function BookChips({ choices, chosenId, onChoose }: Props) {
+export function ChipRow({ label, choices, chosenId, onChoose }: Props) {
   return (
-    <View role="radiogroup" aria-label="Book" style={{ height: TARGET_DP }}>
+    <View role="radiogroup" aria-label={label} style={{ height: TARGET_DP }}>
       <FlashList
         horizontal
         showsHorizontalScrollIndicator={false}

@@ -1,0 +1,1 @@
+export { FindTextScreen as default } from '@/catalogue/FindTextScreen'
