@@ -1,6 +1,7 @@
 const aliases = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' }
 
-const esmPackages = 'entities|any-ascii|@exodus|@noble'
+const esmPackages =
+  'htmlparser2|domhandler|domutils|domelementtype|dom-serializer|entities|any-ascii|@exodus|@noble'
 
 /** Logic runs on plain Node, with storage and files in memory. */
 const logic = {
