@@ -16,7 +16,7 @@ const UNPLAYABLE = 'This file could not be played'
 
 /** `paused`, `resumed` and `jumped` came from outside: the lock screen, a headset or a call. */
 export type DeckEvent =
-  | { kind: 'progress' | 'paused' | 'resumed' | 'fileChanged' | 'finished' }
+  | { kind: 'progress' | 'paused' | 'resumed' | 'fileChanged' | 'reloading' | 'finished' }
   | { kind: 'jumped'; fromMs: number }
   | { kind: 'failed'; failure: Failure }
 
@@ -49,10 +49,8 @@ export function createDeck({ engine, clock, files, addressOf, startMs, report }:
   let reportedRate: number | undefined
   let faults = { count: 0, atMs: 0 }
   let pausedOutsideAt = -Infinity
-  let fellToZero = { at: -Infinity, fromMs: 0 }
 
   const offsetMs = () => positionMs - spans[fileIndex].startMs
-  const isRecent = (at: number) => Math.abs(clock.now() - at) < SAME_CAUSE_MS
 
   function enter(next: Phase) {
     phase = next
@@ -94,15 +92,12 @@ export function createDeck({ engine, clock, files, addressOf, startMs, report }:
   }
 
   function recover(cause: string) {
-    // An engine that is being torn down reports 0 first and its fault second.
-    if (isRecent(fellToZero.at)) positionMs = fellToZero.fromMs
-    if (!wantsPlay && isRecent(pausedOutsideAt)) wantsPlay = true
     faults = { count: faults.count + 1, atMs: positionMs }
     if (faults.count > MAX_RELOADS) {
       return fail(new Failure(UNPLAYABLE, `${files[fileIndex].name}: ${cause}`))
     }
     load()
-    report({ kind: 'progress' })
+    report({ kind: 'reloading' })
   }
 
   function seekWithin(loaded: Track, next: 'restoring' | 'seeking') {
@@ -130,7 +125,6 @@ export function createDeck({ engine, clock, files, addressOf, startMs, report }:
 
   function moveTo(targetMs: number) {
     positionMs = clamp(Math.round(targetMs), 0, durationMs)
-    fellToZero.at = -Infinity
     // A seek to the very end raises no "ended".
     if (positionMs === durationMs) {
       stop()
@@ -148,7 +142,7 @@ export function createDeck({ engine, clock, files, addressOf, startMs, report }:
   function endFile() {
     const ended = turn
     // iOS reports the halt at a file's end as a pause, just before the end itself.
-    if (isRecent(pausedOutsideAt)) wantsPlay = true
+    if (Math.abs(clock.now() - pausedOutsideAt) < SAME_CAUSE_MS) wantsPlay = true
     positionMs = spans[fileIndex].endMs
     // A timer that ends with this file stops the next one from starting.
     report({ kind: 'progress' })
@@ -167,10 +161,7 @@ export function createDeck({ engine, clock, files, addressOf, startMs, report }:
     positionMs = Math.min(spans[fileIndex].startMs + loaded.offsetMs(), spans[fileIndex].endMs - 1)
     reportedRate = status.motion === 'playing' ? status.rate : undefined
     if (Math.abs(positionMs - faults.atMs) > RECOVERED_AFTER_MS) faults.count = 0
-    if (jumped) {
-      if (status.positionMs === 0) fellToZero = { at: clock.now(), fromMs }
-      report({ kind: 'jumped', fromMs })
-    }
+    if (jumped) report({ kind: 'jumped', fromMs })
     if (status.motion === (wantsPlay ? 'paused' : 'playing')) {
       wantsPlay = !wantsPlay
       advancedAt = clock.now()

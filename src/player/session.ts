@@ -71,6 +71,7 @@ export function createSession(options: SessionOptions) {
   let search = { fromMs: 0, at: -Infinity }
   let failure: Failure | undefined
   let savedAt = clock.now()
+  let closed = false
   let cancelWatch: (() => void) | undefined
 
   const iso = (time: number) => new Date(time).toISOString()
@@ -109,6 +110,7 @@ export function createSession(options: SessionOptions) {
   }
 
   function update() {
+    if (closed) return
     if (!deck.wantsPlay()) dropLapsedSleep()
     else if (sleep && sleepLeftMs(sleep, moment()) <= SLEEP_SLACK_MS) return fallAsleep(sleep)
     engine.setVolume(deck.wantsPlay() ? sleepVolume(sleep, moment()) : 1)
@@ -255,6 +257,7 @@ export function createSession(options: SessionOptions) {
     /** Hands over the sleep timer, which belongs to the listener and not to the book. */
     close(): Sleep | undefined {
       const running = sleep
+      closed = true
       sleep = undefined
       deck.pause()
       deck.refresh()

@@ -9,7 +9,11 @@ declare global {
 
 function keepElements() {
   window.Audio = new Proxy(window.Audio, {
-    construct: (Audio, [source]) => (window.probedAudio = new Audio(source)),
+    construct(Audio, [source]) {
+      const audio = (window.probedAudio = new Audio(source))
+      audio.addEventListener('playing', () => window.dispatchEvent(new Event('probedplaying')))
+      return audio
+    },
   })
 }
 

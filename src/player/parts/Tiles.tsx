@@ -40,7 +40,7 @@ export function Tiles({ state, readAlong }: { state: PlayerState; readAlong?: Re
       <ActionTile
         icon="format-list-bulleted"
         title="Chapters"
-        style={styles.tile}
+        style={[styles.tile, styles.titled]}
         onPress={() => setSheet('chapters')}
       />
       <ActionTile
@@ -55,7 +55,7 @@ export function Tiles({ state, readAlong }: { state: PlayerState; readAlong?: Re
       <ActionTile
         icon="auto-stories"
         title="Read along"
-        style={styles.tile}
+        style={[styles.tile, styles.longTitled]}
         onPress={openReader}
         {...readAlong}
       />
@@ -75,4 +75,6 @@ export function Tiles({ state, readAlong }: { state: PlayerState; readAlong?: Re
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm },
   tile: { flex: 1 },
+  titled: { minWidth: 52 },
+  longTitled: { minWidth: 60 },
 })

@@ -10,7 +10,7 @@ import { SkipButton } from './SkipButton'
 
 const PLAY_DP = { min: 56, max: 84 }
 /** What the other four buttons and their gaps need. */
-const BESIDE_PLAY_DP = 224
+const BESIDE_PLAY_DP = 232
 
 interface Props {
   bookId: string

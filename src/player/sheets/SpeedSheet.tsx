@@ -4,6 +4,7 @@ import { Button } from '@/ui/Button'
 import { Chip } from '@/ui/Chip'
 import { haptics } from '@/ui/haptics'
 import { IconButton } from '@/ui/IconButton'
+import { useLayout } from '@/ui/layout'
 import { Sheet } from '@/ui/Sheet'
 import { SpeedSlider } from '../parts/SpeedSlider'
 import { playbackPrefs } from '../playbackPrefs'
@@ -12,6 +13,8 @@ import { formatSpeed, SPEED } from '../speed'
 import { ChipRow, Figure, Scale, type SheetProps } from './parts'
 
 const PRESETS = [0.8, 1, 1.2, 1.5, 2]
+/** A narrower screen has one line only for four. */
+const ALL_PRESETS_FROM_DP = 370
 
 const choose = (speed: number) => () => {
   haptics.tick()
@@ -21,6 +24,7 @@ const choose = (speed: number) => () => {
 export function SpeedSheet(sheet: SheetProps) {
   const speed = useStore(player.state, (state) => state?.speed ?? 1)
   const defaultSpeed = useStore(playbackPrefs, (prefs) => prefs.defaultSpeed)
+  const presets = useLayout().width < ALL_PRESETS_FROM_DP ? PRESETS.slice(1) : PRESETS
   return (
     <Sheet {...sheet} overline="Playback" title="Speed">
       <View style={styles.stepper}>
@@ -42,10 +46,10 @@ export function SpeedSheet(sheet: SheetProps) {
         <SpeedSlider label="Speed" value={speed} onChange={player.setSpeed} />
       </Scale>
       <ChipRow role="radiogroup" aria-label="Common speeds">
-        {PRESETS.map((preset) => (
+        {presets.map((preset) => (
           <Chip
             key={preset}
-            title={formatSpeed(preset)}
+            title={`${preset}×`}
             selected={preset === speed}
             onPress={choose(preset)}
           />
