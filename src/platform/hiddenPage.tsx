@@ -11,7 +11,7 @@ const ORIGIN = 'https://hidden-page.invalid/'
 interface OpenPage extends HiddenPageEvents {
   key: number
   source: { html: string; baseUrl: string }
-  attach(view: WebView | null): void
+  attach(view: WebView<object> | null): void
 }
 
 const openPages = createStore<readonly OpenPage[]>([])
@@ -20,7 +20,7 @@ let openedCount = 0
 function Host() {
   return useStore(openPages).map(({ key, source, attach, onMessage, onGone }) => (
     <View key={key} style={styles.unseen} aria-hidden>
-      <WebView
+      <WebView<object>
         ref={attach}
         source={source}
         // The library hands any address that is not listed here to the system's browser.
@@ -37,7 +37,7 @@ function Host() {
 
 export const hiddenPages: HiddenPages = {
   open(script, events) {
-    let view: WebView | null = null
+    let view: WebView<object> | null = null
     const isOpen = () => openPages.get().includes(page)
     const close = () => openPages.set(openPages.get().filter((other) => other !== page))
     const page: OpenPage = {

@@ -29,7 +29,7 @@ export function createCaller<Api extends Record<keyof Api, Method>>(post: Post) 
       post({ id: lastId, name, argument })
     })
   return {
-    call: call as Call<Api>,
+    call: call as unknown as Call<Api>,
     receive(message: unknown) {
       const answer = message as Answer
       waiting.get(answer.id)?.(answer)
