@@ -1,3 +1,4 @@
+import { bytesToHex } from '@noble/hashes/utils.js'
 import { sha256 } from '@/platform/digest'
 
 export const HASH_BLOCK_BYTES = 4 * 1024 * 1024
@@ -37,7 +38,7 @@ export function createAudioHasher() {
     async finish() {
       const joined = new Uint8Array(digests.length * 32)
       digests.forEach((digest, index) => joined.set(digest, index * 32))
-      return Array.from(await sha256(joined), (byte) => byte.toString(16).padStart(2, '0')).join('')
+      return bytesToHex(await sha256(joined))
     },
   }
 }

@@ -18,5 +18,5 @@ export const withEpub = (draft: Draft, picked: PickedFile): Promise<Draft> =>
     const epub = await openEpub(source)
     await checkPages(epub)
     const cover = draft.cover ?? (await coverOfEpub(epub))
-    return { ...draft, epub: picked, cover, author: draft.author || (epub.author ?? '') }
+    return { ...draft, epub: picked, cover, author: draft.author || epub.author }
   })

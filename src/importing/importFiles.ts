@@ -1,6 +1,7 @@
 import type { Book } from '@/library/model'
 import type { PickedFile } from '@/platform/picking.types'
-import { readDraft, refusalOf } from './readDraft'
+import { readDraft } from './readDraft'
+import { refusalOf } from './remarks'
 import { saveDraft } from './saveDraft'
 
 /** The whole import with no preview. With nobody to ask, one unreadable file refuses the book. */

@@ -4,7 +4,7 @@ import type { Book } from '@/library/model'
 import type { PickedFile, PickedFolder, Picking } from '@/platform/picking.types'
 import { Cancelled } from './cancel'
 import { readPickedCover } from './covers'
-import type { Draft } from './draft'
+import { bytesOf, type Draft } from './draft'
 import { withEpub } from './epubFacts'
 import { readDraft } from './readDraft'
 import { saveDraft } from './saveDraft'
@@ -128,7 +128,11 @@ export function createImportSession(picking: Picking) {
               resolve(keepBoth)
             }
             if (signal.aborted) return resolve(false)
-            state.set({ ...copying, done: Infinity, duplicate: { book: existing, answer } })
+            state.set({
+              ...copying,
+              done: bytesOf(now.draft.files),
+              duplicate: { book: existing, answer },
+            })
           }),
       })
       return { step: 'done', book }

@@ -1,25 +1,19 @@
 import { asFailure, Failure } from '@/lib/failure'
 import type { PickedFolder } from '@/platform/picking.types'
-import { UNREADABLE } from './audio/facts'
-import type { Watcher } from './cancel'
+import { stopIfCancelled, type Watcher } from './cancel'
 import { buildChapters } from './chapters'
 import { findCover } from './covers'
-import { durationOf, type Draft, type DraftFile, type Refusal } from './draft'
+import { durationOf, type Draft, type DraftFile } from './draft'
 import { withEpub } from './epubFacts'
 import { authorOf, titleOf } from './naming'
+import { readNarratedEpub } from './narratedEpub'
 import { inPlayOrder } from './order'
 import { readFiles } from './readFiles'
+import { refusalOf } from './remarks'
 import { likeliestEpub, sortPicked } from './selection'
 
-const MAX_NAMED_REFUSALS = 5
 const SAME_LENGTH_SHARE = 0.005
 const SHORTEST_DOUBLED_MS = 600_000
-
-export function refusalOf(refused: readonly Refusal[]): Failure {
-  const lines = refused.slice(0, MAX_NAMED_REFUSALS).map(({ path, reason }) => `${path}\n${reason}`)
-  const others = refused.length - lines.length
-  return new Failure(UNREADABLE, [...lines, ...(others ? [`And ${others} more.`] : [])].join('\n'))
-}
 
 /** A folder may hold a book twice: as MP3 files, and as the one M4B that was made from them. */
 function withoutSecondCopy(files: DraftFile[]): Pick<Draft, 'files' | 'remarks'> {
@@ -35,9 +29,11 @@ function withoutSecondCopy(files: DraftFile[]): Pick<Draft, 'files' | 'remarks'>
   return { files: m4b, remarks: [{ message: 'The MP3 files were left out', detail }] }
 }
 
-/** Reads what was picked, and stores nothing. `name` is the folder's, or empty for loose files. */
-export async function readDraft(picked: PickedFolder, watcher: Watcher = {}): Promise<Draft> {
+async function readPicked(picked: PickedFolder, watcher: Watcher): Promise<Draft> {
   const { audio, unfinished, epubs, images } = sortPicked(picked.files)
+  if (audio.length + unfinished.length === 0 && epubs.length === 1) {
+    return readNarratedEpub(epubs[0], watcher)
+  }
   // One file that was chosen by hand is tried, whatever it is called.
   const isLone = !picked.name && picked.files.length === 1 && unfinished.length === 0
   const read = await readFiles(isLone ? picked.files : audio, watcher)
@@ -52,8 +48,6 @@ export async function readDraft(picked: PickedFolder, watcher: Watcher = {}): Pr
   const single = withoutSecondCopy(read.files)
   const files = inPlayOrder(single.files)
   const title = titleOf(files, picked.name)
-  // Refuses too many chapters before the user has corrected anything.
-  buildChapters(files, title)
   const { cover, remarks } = await findCover(files, images)
   const author = authorOf(files)
   const draft = { title, author, cover, files, refused, remarks: [...single.remarks, ...remarks] }
@@ -65,4 +59,13 @@ function withBadEpub(draft: Draft, path: string, error: unknown): Draft {
   const { message } = asFailure(error, 'It could not be opened')
   const remark = { message: 'The EPUB was left out', detail: `${path}\n${message}` }
   return { ...draft, remarks: [...draft.remarks, remark] }
+}
+
+/** Reads what was picked, and stores nothing. `name` is the folder's, or empty for loose files. */
+export async function readDraft(picked: PickedFolder, watcher: Watcher = {}): Promise<Draft> {
+  const draft = await readPicked(picked, watcher)
+  // Refuses too many chapters before the user has corrected anything.
+  buildChapters(draft.files, draft.title)
+  stopIfCancelled(watcher.signal)
+  return draft
 }

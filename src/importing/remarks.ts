@@ -1,7 +1,15 @@
+import { Failure } from '@/lib/failure'
 import { formatClock } from '@/lib/format'
-import type { Draft, DraftFile, Remark } from './draft'
+import { UNREADABLE } from './audio/facts'
+import type { Draft, DraftFile, Refusal, Remark } from './draft'
 
 const MAX_NAMED_FILES = 5
+
+export function refusalOf(refused: readonly Refusal[]): Failure {
+  const lines = refused.slice(0, MAX_NAMED_FILES).map(({ path, reason }) => `${path}\n${reason}`)
+  const others = refused.length - lines.length
+  return new Failure(UNREADABLE, [...lines, ...(others ? [`And ${others} more.`] : [])].join('\n'))
+}
 
 function describeCut({ picked, durationMs, cutShort }: DraftFile) {
   const whole = cutShort?.wholeMs ? ` of ${formatClock(cutShort.wholeMs)}` : ''

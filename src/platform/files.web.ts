@@ -42,6 +42,7 @@ async function handleAt(path: string, create = false) {
 const fileAt = async (path: string) => (await handleAt(path)).getFile()
 
 const inTurn = createQueue()
+let persistence: Promise<unknown> | undefined
 const addresses = new Map<string, string>()
 
 /** An address holds the file as it was, so it goes when the file changes. */
@@ -71,6 +72,8 @@ async function replace(path: string, data: string | Uint8Array) {
 export const files: FileStore = {
   open: async (path) => blobSource(await fileAt(path)),
   async create(path) {
+    // Without this a browser may clear the books to make room. It is free to refuse.
+    persistence ??= Promise.allSettled([navigator.storage.persist()])
     forgetAddressesUnder(path)
     const stream = await writing(handleAt(path, true).then((handle) => handle.createWritable()))
     return {

@@ -7,7 +7,13 @@ import { readMp4 } from './mp4/readMp4'
 export const MP4_START = /^[^]{4}(ftyp|moov|mdat|free|skip|wide)/
 const AUDIBLE_START = /^[^]{4}\x57\x90\x75\x36/
 const WEB_PAGE_START = /^\s*<(!doctype|html|\?xml)/i
-const OTHER_FORMATS = { FLAC: /^fLaC/, Ogg: /^OggS/, WMA: /^\x30\x26\xb2\x75/, WebM: /^\x1a\x45/ }
+const OTHER_FORMATS = {
+  FLAC: /^fLaC/,
+  Ogg: /^OggS/,
+  WMA: /^\x30\x26\xb2\x75/,
+  WebM: /^\x1a\x45/,
+  WAV: /^RIFF[^]{4}WAVEfmt [^]{4}[^\x55]/,
+}
 
 /** Goes by what the file holds, since its extension is often wrong. */
 export async function readAudioFile(file: ByteSource): Promise<AudioFacts> {

@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router'
 import { useMemo } from 'react'
 import type { Failure } from '@/lib/failure'
 import { Button } from '@/ui/Button'
@@ -27,6 +28,9 @@ interface Props {
 export function CheckStep({ session, draft, isEdited, isBusy, failure }: Props) {
   const { files, refused } = draft
   const chapterCount = useMemo(() => buildChapters(files, '').length, [files])
+
+  // The system's Back does what the header's does.
+  usePreventRemove(Boolean(isEdited), startAgain)
 
   async function startAgain() {
     const question = { title: 'Discard your corrections?', action: 'Discard' }

@@ -61,7 +61,7 @@ export function CopyStep({ session, draft, done, duplicate }: Props) {
         <Text numberOfLines={2}>{draft.title}</Text>
         <ProgressBar label="Copied" fraction={done / total} height={6} />
         <Text variant="mono" color="secondary">
-          {formatBytes(Math.min(done, total))} of {formatBytes(total)}
+          {formatBytes(done)} of {formatBytes(total)}
         </Text>
       </Card>
       <Group>

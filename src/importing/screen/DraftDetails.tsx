@@ -1,4 +1,3 @@
-import { toBase64 } from '@exodus/bytes/base64.js'
 import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { formatBytes, formatCount, formatLength } from '@/lib/format'
@@ -10,7 +9,7 @@ import { IconButton } from '@/ui/IconButton'
 import { Text } from '@/ui/Text'
 import { space } from '@/ui/tokens'
 import { bytesOf, durationOf, type Draft } from '../draft'
-import { imageTypeOf } from '../imageType'
+import { pictureUri } from '../imageType'
 import type { ImportSession } from '../importSession'
 
 const COVER_DP = 104
@@ -23,11 +22,7 @@ interface Props {
 
 export function DraftDetails({ session, draft, chapterCount }: Props) {
   const { title, author, cover, files } = draft
-  // Shown from memory, since nothing is stored until the user says so.
-  const source = useMemo(
-    () => cover && { uri: `data:image/${imageTypeOf(cover)};base64,${toBase64(cover)}` },
-    [cover],
-  )
+  const source = useMemo(() => cover && { uri: pictureUri(cover) }, [cover])
   return (
     <Card>
       <View style={styles.top}>
