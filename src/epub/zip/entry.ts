@@ -1,13 +1,12 @@
-import { Inflate } from 'fflate'
+import { Z_NO_FLUSH, Z_OK, Z_STREAM_END, zlibInflate, zlibInflateInit2, ZStream } from 'pako'
 import type { ByteSource } from '@/lib/bytes'
 import { Failure } from '@/lib/failure'
 import { createQueue } from '@/lib/queue'
 import { damagedEpub } from '../failures'
 import { DEFLATED, LOCAL_HEADER, STORED, viewOf, type ZipEntry } from './format'
 
-const READ_BYTES = 2 ** 20
-/** Deflate grows at most 1,032 times, so a lie about the size is caught within 33 MiB. */
-const INFLATE_STEP_BYTES = 32 * 1024
+const STEP_BYTES = 256 * 1024
+const RAW_DEFLATE_WINDOW_BITS = -15
 
 const unreadable = ({ name }: ZipEntry) => damagedEpub(`${name} cannot be unpacked.`)
 
@@ -29,55 +28,48 @@ export async function openPacked(archive: ByteSource, entry: ZipEntry): Promise<
   }
 }
 
-/** Gives the next unpacked piece at each call, which may be empty. */
+/** Each call unpacks the next bytes into `output` and no further, and gives their count. */
 function createUnpacker(packed: ByteSource, entry: ZipEntry) {
-  let input: Uint8Array = new Uint8Array(0)
-  let output: Uint8Array = input
-  let consumed = 0
-  let produced = 0
-  const inflate = new Inflate((piece) => (output = piece))
+  const stream = new ZStream()
+  zlibInflateInit2(stream, RAW_DEFLATE_WINDOW_BITS)
+  let status: number = Z_OK
 
-  return async () => {
-    if (input.length === 0) input = await packed.read(consumed, READ_BYTES)
-    const step = input.subarray(0, INFLATE_STEP_BYTES)
-    if (step.length === 0) throw unreadable(entry)
-    input = input.subarray(step.length)
-    consumed += step.length
-    try {
-      inflate.push(step, consumed === packed.size)
-    } catch {
-      throw unreadable(entry)
+  return async (output: Uint8Array<ArrayBuffer>) => {
+    Object.assign(stream, { output, next_out: 0, avail_out: output.length })
+    while (stream.avail_out > 0 && status !== Z_STREAM_END) {
+      if (stream.avail_in === 0) {
+        const input = await packed.read(stream.total_in, STEP_BYTES)
+        Object.assign(stream, { input, next_in: 0, avail_in: input.length })
+      }
+      status = zlibInflate(stream, Z_NO_FLUSH)
+      if (status !== Z_OK && status !== Z_STREAM_END) throw unreadable(entry)
     }
-    produced += output.length
-    if (produced > entry.size) throw damagedEpub(`${entry.name} is larger than it claims to be.`)
-    return output
+    return stream.next_out
   }
 }
 
-/** Deflate runs forward only, so a read before the current piece starts again. */
+/** Deflate runs forward only, so a read of earlier bytes starts again. */
 function inflatedSource(packed: ByteSource, entry: ZipEntry): ByteSource {
-  let unpackNext = createUnpacker(packed, entry)
-  let piece: Uint8Array = new Uint8Array(0)
-  let pieceStart = 0
+  let unpack = createUnpacker(packed, entry)
+  let position = 0
+
+  async function next(length: number) {
+    const bytes = new Uint8Array(length)
+    if ((await unpack(bytes)) < length) throw unreadable(entry)
+    position += length
+    return bytes
+  }
 
   async function read(offset: number, length: number) {
-    const bytes = new Uint8Array(Math.max(0, Math.min(length, entry.size - offset)))
-    if (offset < pieceStart) {
-      unpackNext = createUnpacker(packed, entry)
-      piece = new Uint8Array(0)
-      pieceStart = 0
+    if (offset >= entry.size) return new Uint8Array(0)
+    if (offset < position) {
+      unpack = createUnpacker(packed, entry)
+      position = 0
     }
-    for (let filled = 0; filled < bytes.length;) {
-      const from = offset + filled - pieceStart
-      if (from < piece.length) {
-        const part = piece.subarray(from, from + bytes.length - filled)
-        bytes.set(part, filled)
-        filled += part.length
-      } else {
-        const next = await unpackNext()
-        pieceStart += piece.length
-        piece = next
-      }
+    while (position < offset) await next(Math.min(STEP_BYTES, offset - position))
+    const bytes = await next(Math.min(length, entry.size - offset))
+    if (position === entry.size && (await unpack(new Uint8Array(1))) > 0) {
+      throw damagedEpub(`${entry.name} is larger than it claims to be.`)
     }
     return bytes
   }
