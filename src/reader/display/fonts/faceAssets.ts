@@ -27,7 +27,7 @@ export const FACE_ASSETS: Record<BundledFont, { regular: number } & { [F in Face
       bold: require('@expo-google-fonts/lexend/700Bold/Lexend_700Bold.ttf'),
     },
     openDyslexic: {
-      regular: require('@fontsource/opendyslexic/files/opendyslexic-latin-400-normal.woff2'),
+      regular: require('./OpenDyslexic.generated.otf'),
       italic: require('@fontsource/opendyslexic/files/opendyslexic-latin-400-italic.woff2'),
       bold: require('@fontsource/opendyslexic/files/opendyslexic-latin-700-normal.woff2'),
       boldItalic: require('@fontsource/opendyslexic/files/opendyslexic-latin-700-italic.woff2'),
