@@ -1,9 +1,7 @@
 import { router } from 'expo-router'
 import { View } from 'react-native'
-import { withSource } from '@/lib/bytes'
 import { routes } from '@/lib/routes'
 import type { Book } from '@/library/model'
-import { picking } from '@/platform/picking'
 import { useCollection } from '@/storage/useCollection'
 import { Button } from '@/ui/Button'
 import { Card } from '@/ui/Card'
@@ -12,22 +10,11 @@ import { Notice } from '@/ui/Notice'
 import { Pill } from '@/ui/Pill'
 import { Text } from '@/ui/Text'
 import { themedStyles } from '@/ui/theme'
-import { showToast } from '@/ui/toast'
 import { space } from '@/ui/tokens'
 import { useAction } from '@/ui/useAction'
-import { attachEpub, removeCompanion } from './attach'
+import { removeCompanion } from './attach'
 import { companions, type Companion } from './companions'
-
-async function pickAndAttach(bookId: string) {
-  const [file] = await picking.pickFiles('epub')
-  if (!file) return
-  try {
-    await withSource(file.open(), (source) => attachEpub(bookId, source))
-  } finally {
-    file.copy?.discard()
-  }
-  showToast({ message: 'EPUB attached' })
-}
+import { pickAndAttach } from './pickAndAttach'
 
 async function askAndRemove(bookId: string) {
   const agreed = await confirm({
@@ -48,7 +35,7 @@ function StatusPill({ companion }: { companion?: Companion }) {
 export function CompanionCard({ book }: { book: Book }) {
   const styles = useStyles()
   const all = useCollection(companions)
-  const action = useAction((work: typeof pickAndAttach) => work(book.id))
+  const action = useAction((work: (bookId: string) => Promise<unknown>) => work(book.id))
   if (!all) return null
   const companion = companions.get(book.id)
 
@@ -67,7 +54,11 @@ export function CompanionCard({ book }: { book: Book }) {
           Add this book’s EPUB to read along with the narrator.
         </Text>
       )}
-      {action.failure && <Notice message={action.failure.message} detail={action.failure.detail} />}
+      {action.failure && (
+        <Notice message={action.failure.message} detail={action.failure.detail}>
+          {companion && <Text variant="detail">The EPUB that was attached is still here.</Text>}
+        </Notice>
+      )}
       <View style={styles.actions}>
         <Button
           kind="outlined"

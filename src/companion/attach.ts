@@ -1,8 +1,8 @@
 import * as v from 'valibot'
 import { checkPages } from '@/epub/checkPages'
-import { openEpub, type Epub } from '@/epub/openEpub'
+import { openEpub } from '@/epub/openEpub'
 import { narrationFiles } from '@/epub/overlays'
-import type { ByteSource } from '@/lib/bytes'
+import { withSink, type ByteSource } from '@/lib/bytes'
 import { asFailure, Failure, unattendedFailures } from '@/lib/failure'
 import { createQueue } from '@/lib/queue'
 import { createSignal } from '@/lib/store'
@@ -47,17 +47,6 @@ const change = (bookId: string, work: () => Promise<void>) =>
     }
   })
 
-async function storeCopy(epub: Epub, path: string) {
-  const sink = await files.create(path)
-  try {
-    await epub.copyWithoutAudio(sink)
-  } catch (error) {
-    await sink.abort()
-    throw error
-  }
-  await sink.close()
-}
-
 /**
  * Attaches an EPUB, or replaces the one there. Saving the record is the one step that changes
  * anything, so a failure or a kill leaves the old EPUB or the new one. The caller closes `source`.
@@ -68,7 +57,7 @@ export async function attachEpub(bookId: string, source: ByteSource): Promise<vo
   const audio = (await narrationFiles(epub)).map(({ path, size }) => ({ href: path, size }))
   await change(bookId, async () => {
     const epubPath = `${epubFolderOf(bookId)}/${newId()}.epub`
-    await storeCopy(epub, epubPath)
+    await withSink(files.create(epubPath), epub.copyWithoutAudio)
     await companions.save({
       bookId,
       epubPath,

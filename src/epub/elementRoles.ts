@@ -14,8 +14,8 @@ const ROLES_BY_NAME = new Map(
     heading: 'h1 h2 h3 h4 h5 h6',
     lineBreak: 'br',
     silent:
-      'annotation annotation-xml audio defs desc head iframe metadata noscript rp rt rtc script ' +
-      'select style template textarea title video',
+      'annotation annotation-xml applet audio defs desc embed head iframe input link meta metadata ' +
+      'noscript rp rt rtc script select style template textarea title video',
   }).flatMap(([role, names]) => names.split(' ').map((name) => [name, role as Role] as const)),
 )
 
