@@ -9,15 +9,14 @@ import { BookCover } from '@/library/BookCover'
 import type { Chapter } from '@/library/model'
 import { progressOf } from '@/library/progress'
 import { durationsMs } from '@/ui/motion'
-import { ProgressBar } from '@/ui/ProgressBar'
 import { Text } from '@/ui/Text'
 import { themedStyles, useColors } from '@/ui/theme'
 import { COLUMN_DP, radius, space } from '@/ui/tokens'
 import { Touch } from '@/ui/Touch'
-import type { PlayerState } from './createPlayer'
+import { BookBar } from './parts/BookBar'
 import { PlayButton } from './parts/PlayButton'
 import { SkipButton } from './parts/SkipButton'
-import { useSeconds } from './parts/useSeconds'
+import { usePlayer, useSeconds, useSpeed } from './parts/usePlayer'
 import { player } from './player'
 
 const HEIGHT_DP = 60
@@ -29,10 +28,10 @@ const RISE = { from: { opacity: 0, transform: [{ translateY: HEIGHT_DP / 2 }] } 
 /** Nothing until a book is loaded. */
 export function MiniPlayer() {
   const styles = useStyles()
-  const state = useStore(player.state)
+  const book = usePlayer('book')
+  const chapter = useStore(player.state, (now) => now?.chapters[now.chapterIndex])
   const still = useReducedMotion()
-  if (!state) return null
-  const { book, chapters, chapterIndex } = state
+  if (!book || !chapter) return null
   return (
     <Animated.View
       role="region"
@@ -46,7 +45,7 @@ export function MiniPlayer() {
         },
       ]}
     >
-      <BookProgress durationMs={book.durationMs} />
+      <BookBar durationMs={book.durationMs} />
       <View style={styles.row}>
         <Touch
           label={`Open the player: ${book.title}`}
@@ -55,13 +54,13 @@ export function MiniPlayer() {
         >
           <View style={styles.cover}>
             <BookCover round book={book} size={COVER_DP} />
-            <ChapterRing chapter={chapters[chapterIndex]} />
+            <ChapterRing chapter={chapter} />
           </View>
           <View style={styles.words}>
             <Text variant="control" fitted>
               {book.title}
             </Text>
-            <Caption state={state} />
+            <Caption chapter={chapter} />
           </View>
         </Touch>
         <SkipButton direction={-1} />
@@ -70,10 +69,6 @@ export function MiniPlayer() {
       </View>
     </Animated.View>
   )
-}
-
-function BookProgress({ durationMs }: { durationMs: number }) {
-  return <ProgressBar height={2} fraction={progressOf(useSeconds(), durationMs)} />
 }
 
 function ChapterRing({ chapter: { startMs, endMs } }: { chapter: Chapter }) {
@@ -95,14 +90,11 @@ function ChapterRing({ chapter: { startMs, endMs } }: { chapter: Chapter }) {
   )
 }
 
-function Caption({
-  state: { chapters, chapterIndex, speed, failure, finished },
-}: {
-  state: PlayerState
-}) {
+function Caption({ chapter }: { chapter: Chapter }) {
   const styles = useStyles()
-  const chapter = chapters[chapterIndex]
-  const leftMs = (chapter.endMs - useSeconds()) / speed
+  const failure = usePlayer('failure')
+  const finished = usePlayer('finished')
+  const leftMs = (chapter.endMs - useSeconds()) / useSpeed()
   const notice = failure?.message ?? (finished ? 'The end' : undefined)
   return (
     <View style={styles.caption}>

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { useStore } from '@/lib/useStore'
 import { Button } from '@/ui/Button'
 import { IconButton } from '@/ui/IconButton'
 import { Notice } from '@/ui/Notice'
@@ -14,6 +13,7 @@ import { CoverStage } from './parts/CoverStage'
 import { ScrubberSection } from './parts/ScrubberSection'
 import { Tiles, type ReadAlongSwitch } from './parts/Tiles'
 import { Transport } from './parts/Transport'
+import { usePlayer } from './parts/usePlayer'
 import { player } from './player'
 import { PlacesSheet } from './sheets/PlacesSheet'
 
@@ -28,17 +28,18 @@ interface Props {
 
 /** The loaded book's whole Player. It fills its parent, and is nothing when no book is loaded. */
 export function PlayerPanel({ leading, readAlong }: Props) {
-  const state = useStore(player.state)
+  const book = usePlayer('book')
+  const chapters = usePlayer('chapters')
+  const failure = usePlayer('failure')
   const insets = useSafeAreaInsets()
   const { page } = useColors()
   const [width, setWidth] = useState(PANEL_DP)
   const [showsPlaces, setShowsPlaces] = useState(false)
-  if (!state) return null
-  const { book, chapters, chapterIndex, playing, speed, finished, failure } = state
+  if (!book || !chapters) return null
 
   return (
     <View style={{ flex: 1, paddingTop: insets.top, backgroundColor: page }}>
-      <Backdrop book={book} playing={playing} />
+      <Backdrop book={book} />
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.column, { paddingBottom: insets.bottom + space.xl }]}
@@ -58,8 +59,8 @@ export function PlayerPanel({ leading, readAlong }: Props) {
           </View>
           <IconButton icon="history" label="Recent places" onPress={() => setShowsPlaces(true)} />
         </View>
-        <BookLine durationMs={book.durationMs} speed={speed} finished={finished} />
-        <CoverStage book={book} playing={playing} />
+        <BookLine durationMs={book.durationMs} />
+        <CoverStage book={book} />
         {failure && (
           <View style={styles.failure}>
             <Notice message={`${failure.message}. Your place is kept.`} detail={failure.detail}>
@@ -67,15 +68,16 @@ export function PlayerPanel({ leading, readAlong }: Props) {
             </Notice>
           </View>
         )}
-        <ScrubberSection state={state} />
-        <Transport
-          bookId={book.id}
-          hasNextChapter={chapterIndex < chapters.length - 1}
-          width={width - 2 * space.lg}
-        />
-        <Tiles state={state} readAlong={readAlong} />
+        <ScrubberSection book={book} chapters={chapters} />
+        <Transport bookId={book.id} chapterCount={chapters.length} width={width - 2 * space.lg} />
+        <Tiles book={book} chapters={chapters} readAlong={readAlong} />
       </ScrollView>
-      <PlacesSheet state={state} open={showsPlaces} onClose={() => setShowsPlaces(false)} />
+      <PlacesSheet
+        book={book}
+        chapters={chapters}
+        open={showsPlaces}
+        onClose={() => setShowsPlaces(false)}
+      />
     </View>
   )
 }

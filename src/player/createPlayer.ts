@@ -11,9 +11,12 @@ import { createSession, type Session, type SessionView } from './session'
 import { EXTENSION_MINUTES, storedSleep, type Sleep, type SleepChoice } from './sleep'
 import { chapterAt, previousChapterStart } from './timeline'
 
-export interface PlayerState extends SessionView {
+export interface LoadedBook {
   book: Book
   chapters: readonly Chapter[]
+}
+
+export interface PlayerState extends LoadedBook, SessionView {
   finished: boolean
 }
 
@@ -46,7 +49,7 @@ export function createPlayer(options: PlayerOptions) {
   const position = createStore(0)
   const isOpening = createStore(false)
   const bigJumps = createSignal<BigJump>()
-  let loaded: { book: Book; chapters: readonly Chapter[]; session: Session } | undefined
+  let loaded: (LoadedBook & { session: Session }) | undefined
   let openings = 0
   let savesFail = false
 

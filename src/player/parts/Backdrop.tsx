@@ -1,5 +1,6 @@
 import { Image } from 'expo-image'
 import { LinearGradient } from 'expo-linear-gradient'
+import { useDeferredValue } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Animated, { useReducedMotion } from 'react-native-reanimated'
 import { useCoverUri } from '@/library/BookCover'
@@ -9,13 +10,13 @@ import { Halo } from '@/ui/Halo'
 import { durationsMs } from '@/ui/motion'
 import { useColors } from '@/ui/theme'
 import { faded } from '@/ui/tokens'
+import { usePlayer } from './usePlayer'
 
 const BREATH = { from: { opacity: 1 }, to: { opacity: 0.72 } }
 
-export function Backdrop({ book, playing }: { book: Book; playing: boolean }) {
+export function Backdrop({ book }: { book: Book }) {
   const { page } = useColors()
   const uri = useCoverUri(book)
-  const breathes = !useReducedMotion() && playing
   return (
     <View aria-hidden style={styles.backdrop}>
       {uri ? (
@@ -28,22 +29,30 @@ export function Backdrop({ book, playing }: { book: Book; playing: boolean }) {
           />
         </>
       ) : (
-        <Animated.View
-          style={[
-            StyleSheet.absoluteFill,
-            breathes && {
-              animationName: BREATH,
-              animationDuration: durationsMs.breath,
-              animationDirection: 'alternate',
-              animationIterationCount: 'infinite',
-              animationTimingFunction: 'ease-in-out',
-            },
-          ]}
-        >
-          <Halo hue={hueOf(book.id)} height="100%" />
-        </Animated.View>
+        <BreathingHalo hue={hueOf(book.id)} />
       )}
     </View>
+  )
+}
+
+function BreathingHalo({ hue }: { hue: string }) {
+  const playing = useDeferredValue(usePlayer('playing'))
+  return (
+    <Animated.View
+      style={[
+        StyleSheet.absoluteFill,
+        !useReducedMotion() && {
+          animationName: BREATH,
+          animationDuration: durationsMs.breath,
+          animationDirection: 'alternate',
+          animationIterationCount: 'infinite',
+          animationTimingFunction: 'ease-in-out',
+          animationPlayState: playing ? 'running' : 'paused',
+        },
+      ]}
+    >
+      <Halo hue={hue} height="100%" />
+    </Animated.View>
   )
 }
 

@@ -1,25 +1,21 @@
 import { StyleSheet, View } from 'react-native'
 import { formatLength, formatPercent } from '@/lib/format'
 import { progressOf } from '@/library/progress'
-import { ProgressBar } from '@/ui/ProgressBar'
 import { Text } from '@/ui/Text'
 import { space } from '@/ui/tokens'
-import { useSeconds } from './useSeconds'
-
-interface Props {
-  durationMs: number
-  speed: number
-  finished: boolean
-}
+import { BookBar } from './BookBar'
+import { usePlayer, useSeconds, useSpeed } from './usePlayer'
 
 /** The place in the whole book, with the time left at the current speed. */
-export function BookLine({ durationMs, speed, finished }: Props) {
+export function BookLine({ durationMs }: { durationMs: number }) {
+  const speed = useSpeed()
+  const finished = usePlayer('finished')
   const secondsMs = useSeconds()
   const positionMs = finished ? durationMs : secondsMs
   const progress = progressOf(positionMs, durationMs)
   return (
     <View style={styles.line}>
-      <ProgressBar fraction={progress} height={2} />
+      <BookBar durationMs={durationMs} />
       <View style={styles.figures}>
         <Text variant="mono" fitted style={styles.time}>
           {formatLength(positionMs)}

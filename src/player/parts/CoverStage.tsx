@@ -1,18 +1,18 @@
-import { useState } from 'react'
+import { useDeferredValue, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Animated, { useReducedMotion } from 'react-native-reanimated'
 import { BookCover } from '@/library/BookCover'
 import type { Book } from '@/library/model'
 import { durationsMs } from '@/ui/motion'
 import { radius, space } from '@/ui/tokens'
+import { usePlayer } from './usePlayer'
 
 const COVER_DP = { min: 96, max: 440 }
 const PAUSED_SCALE = 0.96
 
-/** The cover, as large as the spare room allows. It draws back a little while paused. */
-export function CoverStage({ book, playing }: { book: Book; playing: boolean }) {
+/** The cover, as large as the spare room allows. */
+export function CoverStage({ book }: { book: Book }) {
   const [size, setSize] = useState(0)
-  const scale = useReducedMotion() || playing ? 1 : PAUSED_SCALE
   return (
     <View
       style={styles.stage}
@@ -21,20 +21,31 @@ export function CoverStage({ book, playing }: { book: Book; playing: boolean }) 
       }
     >
       {size > 0 && (
-        <Animated.View
-          style={[
-            styles.cover,
-            {
-              transform: [{ scale }],
-              transitionProperty: 'transform',
-              transitionDuration: durationsMs.slow,
-            },
-          ]}
-        >
+        <Raised>
           <BookCover book={book} size={size} />
-        </Animated.View>
+        </Raised>
       )}
     </View>
+  )
+}
+
+/** Draws back a little while paused. */
+function Raised({ children }: { children: ReactNode }) {
+  const playing = useDeferredValue(usePlayer('playing'))
+  const scale = useReducedMotion() || playing ? 1 : PAUSED_SCALE
+  return (
+    <Animated.View
+      style={[
+        styles.cover,
+        {
+          transform: [{ scale }],
+          transitionProperty: 'transform',
+          transitionDuration: durationsMs.slow,
+        },
+      ]}
+    >
+      {children}
+    </Animated.View>
   )
 }
 

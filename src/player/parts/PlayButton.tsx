@@ -1,20 +1,20 @@
+import { useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Animated, { useReducedMotion } from 'react-native-reanimated'
 import { inBackground } from '@/lib/failure'
 import { useStore } from '@/lib/useStore'
 import { haptics } from '@/ui/haptics'
 import { Icon } from '@/ui/Icon'
-import { durationsMs } from '@/ui/motion'
 import { useColors } from '@/ui/theme'
 import { faded, radius, TARGET_DP } from '@/ui/tokens'
 import { Touch } from '@/ui/Touch'
 import { player } from '../player'
+import { usePlayer } from './usePlayer'
 
 const RING_GAP_DP = 5
 /** A wait shorter than this shows no ring. */
 const RING_DELAY_MS = 400
 const SPIN_MS = 900
-const APPEAR = { from: { opacity: 0 }, to: { opacity: 1 } }
 const SPIN = {
   from: { transform: [{ rotate: '0deg' }] },
   to: { transform: [{ rotate: '360deg' }] },
@@ -30,7 +30,6 @@ interface Props {
 export function PlayButton({ bookId, size, glows }: Props) {
   const colors = useColors()
   const playing = useStore(player.state, (now) => now?.book.id === bookId && now.playing)
-  const buffering = useStore(player.state, (now) => now?.book.id === bookId && now.buffering)
   return (
     <Touch
       shrinks
@@ -54,47 +53,47 @@ export function PlayButton({ bookId, size, glows }: Props) {
           size={Math.round(size * 0.56)}
           color="#ffffff"
         />
-        {buffering && <WaitingRing />}
+        {playing && <Waiting />}
       </View>
     </Touch>
   )
 }
 
-function WaitingRing() {
+const Waiting = () => usePlayer('buffering') && <Ring />
+
+function Ring() {
   const { accent } = useColors()
   const still = useReducedMotion()
-  const arc = { borderColor: faded(accent, 0.2), borderTopColor: accent }
+  const [isDue, setIsDue] = useState(false)
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDue(true), RING_DELAY_MS)
+    return () => clearTimeout(timer)
+  }, [])
+  if (!isDue) return null
   return (
     <Animated.View
       style={[
-        styles.ringPlace,
-        {
-          animationName: APPEAR,
-          animationDelay: RING_DELAY_MS,
-          animationDuration: durationsMs.fade,
-          animationFillMode: 'both',
+        styles.ring,
+        { borderColor: faded(accent, 0.2), borderTopColor: accent },
+        !still && {
+          animationName: SPIN,
+          animationDuration: SPIN_MS,
+          animationIterationCount: 'infinite',
+          animationTimingFunction: 'linear',
         },
       ]}
-    >
-      <Animated.View
-        style={[
-          styles.ring,
-          arc,
-          !still && {
-            animationName: SPIN,
-            animationDuration: SPIN_MS,
-            animationIterationCount: 'infinite',
-            animationTimingFunction: 'linear',
-          },
-        ]}
-      />
-    </Animated.View>
+    />
   )
 }
 
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   target: { minWidth: TARGET_DP, minHeight: TARGET_DP },
-  ringPlace: { position: 'absolute', inset: -RING_GAP_DP, pointerEvents: 'none' },
-  ring: { flex: 1, borderRadius: radius.pill, borderWidth: 2 },
+  ring: {
+    position: 'absolute',
+    inset: -RING_GAP_DP,
+    pointerEvents: 'none',
+    borderRadius: radius.pill,
+    borderWidth: 2,
+  },
 })

@@ -10,17 +10,18 @@ import { useSliding } from '@/ui/useSliding'
 import { playbackPrefs } from '../playbackPrefs'
 import { player } from '../player'
 import { chapterAt, chapterIndexAt, type Span } from '../timeline'
+import { useSpeed } from './usePlayer'
 
 const STEP_MS = 1000
 
 interface Props {
   span: Span
   chapters: readonly Chapter[]
-  speed: number
   label: string
 }
 
-export function Scrubber({ span: { startMs, endMs }, chapters, speed, label }: Props) {
+export function Scrubber({ span: { startMs, endMs }, chapters, label }: Props) {
+  const speed = useSpeed()
   const positionMs = useStore(player.position)
   const skipSeconds = useStore(playbackPrefs, (prefs) => prefs.skipSeconds)
   const { gesture, shown, fraction, isHeld, trackProps } = useSliding({

@@ -6,13 +6,15 @@ import { Icon } from '@/ui/Icon'
 import { Text } from '@/ui/Text'
 import { radius, space, TARGET_DP } from '@/ui/tokens'
 import { Touch } from '@/ui/Touch'
-import type { PlayerState } from '../createPlayer'
+import type { LoadedBook } from '../createPlayer'
 import { playbackPrefs } from '../playbackPrefs'
 import { Scrubber } from './Scrubber'
+import { usePlayer } from './usePlayer'
 
 /** The scrubber, under the switch between the chapter and the whole book. */
-export function ScrubberSection({ state }: { state: PlayerState }) {
-  const { book, chapters, chapterIndex, speed, finished } = state
+export function ScrubberSection({ book, chapters }: LoadedBook) {
+  const chapterIndex = usePlayer('chapterIndex') ?? 0
+  const finished = usePlayer('finished')
   const spansBook = useStore(playbackPrefs, (prefs) => prefs.scrubberSpan === 'book')
   return (
     <View>
@@ -40,7 +42,6 @@ export function ScrubberSection({ state }: { state: PlayerState }) {
         label={spansBook ? 'Position in book' : 'Position in chapter'}
         span={spansBook ? { startMs: 0, endMs: book.durationMs } : chapters[chapterIndex]}
         chapters={chapters}
-        speed={speed}
       />
     </View>
   )

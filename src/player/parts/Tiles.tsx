@@ -8,21 +8,23 @@ import { useRecord } from '@/storage/useCollection'
 import { ActionTile } from '@/ui/ActionTile'
 import { showToast } from '@/ui/toast'
 import { space } from '@/ui/tokens'
-import type { PlayerState } from '../createPlayer'
+import type { LoadedBook } from '../createPlayer'
 import { player } from '../player'
 import { ChapterSheet } from '../sheets/ChapterSheet'
 import { SleepSheet } from '../sheets/SleepSheet'
 import { SpeedSheet } from '../sheets/SpeedSheet'
 import { formatSpeed } from '../speed'
 import { SleepTile } from './SleepTile'
+import { usePlayer, useSpeed } from './usePlayer'
 
 export interface ReadAlongSwitch {
   active: boolean
   onPress(): void
 }
 
-export function Tiles({ state, readAlong }: { state: PlayerState; readAlong?: ReadAlongSwitch }) {
-  const { book, speed, sleep } = state
+export function Tiles({ book, chapters, readAlong }: LoadedBook & { readAlong?: ReadAlongSwitch }) {
+  const speed = useSpeed()
+  const sleep = usePlayer('sleep')
   const [sheet, setSheet] = useState<'chapters' | 'speed' | 'sleep'>()
   const close = () => setSheet(undefined)
   const hasText = useRecord(companions, book.id) !== undefined
@@ -65,7 +67,7 @@ export function Tiles({ state, readAlong }: { state: PlayerState; readAlong?: Re
         style={styles.tile}
         onPress={() => noteThisMoment(book.id, player.positionNow())}
       />
-      <ChapterSheet state={state} open={sheet === 'chapters'} onClose={close} />
+      <ChapterSheet book={book} chapters={chapters} open={sheet === 'chapters'} onClose={close} />
       <SpeedSheet open={sheet === 'speed'} onClose={close} />
       <SleepSheet sleep={sleep} open={sheet === 'sleep'} onClose={close} />
     </View>

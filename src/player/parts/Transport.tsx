@@ -1,5 +1,6 @@
 import { View } from 'react-native'
 import { clamp } from '@/lib/numbers'
+import { useStore } from '@/lib/useStore'
 import { haptics } from '@/ui/haptics'
 import { IconButton } from '@/ui/IconButton'
 import { themedStyles } from '@/ui/theme'
@@ -14,11 +15,12 @@ const BESIDE_PLAY_DP = 232
 
 interface Props {
   bookId: string
-  hasNextChapter: boolean
+  chapterCount: number
   width: number
 }
 
-export function Transport({ bookId, hasNextChapter, width }: Props) {
+export function Transport({ bookId, chapterCount, width }: Props) {
+  const inLastChapter = useStore(player.state, (now) => now?.chapterIndex === chapterCount - 1)
   const styles = useStyles()
   const chapterButton = (go: () => void) => ({
     bare: true,
@@ -46,7 +48,7 @@ export function Transport({ bookId, hasNextChapter, width }: Props) {
       <IconButton
         icon="skip-next"
         label="Next chapter"
-        disabled={!hasNextChapter}
+        disabled={inLastChapter}
         {...chapterButton(player.nextChapter)}
       />
     </View>

@@ -1,15 +1,13 @@
 import { useEffect, useState } from 'react'
-import { useStore } from '@/lib/useStore'
-import { player } from '../player'
 import { sleepLeftMs, type Sleep } from '../sleep'
-import { useSeconds } from './useSeconds'
+import { useSeconds, useSpeed } from './usePlayer'
 
 const TICK_MS = 500
 
 /** The time left, rounded up to a second, and its share of the whole timer. */
 export function useSleepLeft(sleep: Sleep) {
   const [tickedAt, setTickedAt] = useState(Date.now)
-  const speed = useStore(player.state, (state) => state?.speed ?? 1)
+  const speed = useSpeed()
   const positionMs = useSeconds()
   useEffect(() => {
     const timer = setInterval(() => setTickedAt(Date.now()), TICK_MS)

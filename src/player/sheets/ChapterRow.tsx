@@ -6,7 +6,7 @@ import { Text } from '@/ui/Text'
 import { themedStyles } from '@/ui/theme'
 import { radius, space } from '@/ui/tokens'
 import { Touch } from '@/ui/Touch'
-import { useSeconds } from '../parts/useSeconds'
+import { useSeconds } from '../parts/usePlayer'
 
 export const CHAPTER_ROW_DP = 58
 

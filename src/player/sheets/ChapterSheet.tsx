@@ -8,24 +8,25 @@ import { SearchField } from '@/ui/SearchField'
 import { Sheet } from '@/ui/Sheet'
 import { Text } from '@/ui/Text'
 import { space } from '@/ui/tokens'
-import type { PlayerState } from '../createPlayer'
+import type { LoadedBook } from '../createPlayer'
+import { usePlayer } from '../parts/usePlayer'
 import { player } from '../player'
 import { CHAPTER_ROW_DP, ChapterRow } from './ChapterRow'
 import type { SheetProps } from './parts'
 
 const SEARCH_FROM_CHAPTERS = 50
 
-export function ChapterSheet({ state, ...sheet }: SheetProps & { state: PlayerState }) {
+export function ChapterSheet({ book, chapters, ...sheet }: SheetProps & LoadedBook) {
   return (
-    <Sheet {...sheet} overline={state.book.title} title="Chapters" height={0.7}>
-      <ChapterList state={state} onChosen={sheet.onClose} />
+    <Sheet {...sheet} overline={book.title} title="Chapters" height={0.7}>
+      <ChapterList chapters={chapters} onChosen={sheet.onClose} />
     </Sheet>
   )
 }
 
-function ChapterList({ state, onChosen }: { state: PlayerState; onChosen(): void }) {
-  const { chapters, chapterIndex, finished } = state
-  const current = finished ? chapters.length : chapterIndex
+function ChapterList({ chapters, onChosen }: Pick<LoadedBook, 'chapters'> & { onChosen(): void }) {
+  const chapterIndex = usePlayer('chapterIndex') ?? 0
+  const current = usePlayer('finished') ? chapters.length : chapterIndex
   const { bottom } = useSafeAreaInsets()
   const [query, setQuery] = useState('')
   const [rowsAbove, setRowsAbove] = useState<number>()

@@ -5,7 +5,8 @@ import { haptics } from '@/ui/haptics'
 import { Pill } from '@/ui/Pill'
 import { Row } from '@/ui/Row'
 import { Sheet } from '@/ui/Sheet'
-import type { PlayerState } from '../createPlayer'
+import type { LoadedBook } from '../createPlayer'
+import { usePlayer } from '../parts/usePlayer'
 import { player } from '../player'
 import { chapterAt } from '../timeline'
 import type { SheetProps } from './parts'
@@ -23,10 +24,11 @@ const formatWhen = (at: string) =>
     minute: '2-digit',
   })
 
-export function PlacesSheet({ state, ...sheet }: SheetProps & { state: PlayerState }) {
+export function PlacesSheet({ book, chapters, ...sheet }: SheetProps & LoadedBook) {
+  const places = usePlayer('places') ?? []
   return (
-    <Sheet {...sheet} overline={state.book.title} title="Recent places">
-      {state.places.length === 0 ? (
+    <Sheet {...sheet} overline={book.title} title="Recent places">
+      {places.length === 0 ? (
         <EmptyState
           icon="history"
           title="Nowhere yet"
@@ -34,11 +36,11 @@ export function PlacesSheet({ state, ...sheet }: SheetProps & { state: PlayerSta
         />
       ) : (
         <Group>
-          {state.places.map(({ positionMs, reason, at }) => (
+          {places.map(({ positionMs, reason, at }) => (
             <Row
               key={positionMs}
               icon={REASONS[reason].icon}
-              title={chapterAt(state.chapters, positionMs).title}
+              title={chapterAt(chapters, positionMs).title}
               help={`${REASONS[reason].words} · ${formatWhen(at)}`}
               trailing={<Pill mono tone="gold" title={formatClock(positionMs)} />}
               onPress={() => {

@@ -7,6 +7,7 @@ import { IconButton } from '@/ui/IconButton'
 import { useLayout } from '@/ui/layout'
 import { Sheet } from '@/ui/Sheet'
 import { SpeedSlider } from '../parts/SpeedSlider'
+import { useSpeed } from '../parts/usePlayer'
 import { playbackPrefs } from '../playbackPrefs'
 import { player } from '../player'
 import { formatSpeed, SPEED } from '../speed'
@@ -22,7 +23,7 @@ const choose = (speed: number) => () => {
 }
 
 export function SpeedSheet(sheet: SheetProps) {
-  const speed = useStore(player.state, (state) => state?.speed ?? 1)
+  const speed = useSpeed()
   const defaultSpeed = useStore(playbackPrefs, (prefs) => prefs.defaultSpeed)
   const presets = useLayout().width < ALL_PRESETS_FROM_DP ? PRESETS.slice(1) : PRESETS
   return (
