@@ -78,7 +78,8 @@ describe.each([
 
   test('remembers a file’s end, but not one that arrives after the next load', async () => {
     const { engine, native, report } = start(create)
-    expect(report({ currentTime: 60 }).ended).toBe(true)
+    expect(report({ currentTime: 60, playbackState: 'readyToPlay' }).ended).toBe(true)
+    expect(report({ currentTime: 75, playbackState: 'ready' }).ended).toBe(false)
     expect(engine.read().ended).toBe(false)
     report({ didJustFinish: true })
     expect(engine.read().ended).toBe(true)

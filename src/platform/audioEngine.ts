@@ -15,6 +15,13 @@ export interface EngineTuning {
   pitchQuality: PitchCorrectionQuality
 }
 
+function saysEnded({ didJustFinish, playbackState, duration, currentTime }: AudioStatus) {
+  // Only iOS, where a seek to the end raises no event, is judged by its clock. The other engines
+  // play on past a length that they guessed too short.
+  const isAtEnd = duration > 0 && Math.abs(duration - currentTime) <= END_SLACK_SECONDS
+  return didJustFinish || playbackState === 'ended' || (playbackState === 'readyToPlay' && isAtEnd)
+}
+
 /** One expo-audio player whose source is replaced, so the lock screen lasts across files. */
 export function createExpoEngine({ statusIntervalMs, pitchQuality }: EngineTuning): AudioEngine {
   inBackground(
@@ -46,14 +53,13 @@ export function createExpoEngine({ statusIntervalMs, pitchQuality }: EngineTunin
 
   function translate(status: AudioStatus, loaded: boolean): EngineStatus {
     const motion = motionOf(status)
-    const atEnd = status.duration > 0 && status.currentTime >= status.duration - END_SLACK_SECONDS
     return {
       loaded,
       motion,
       positionMs: Math.round(status.currentTime * 1000),
       durationMs: Math.round(status.duration * 1000),
       rate: Math.round(status.playbackRate * 100) / 100,
-      ended: motion !== 'playing' && (finished || atEnd || status.playbackState === 'ended'),
+      ended: motion !== 'playing' && (finished || saysEnded(status)),
       error: status.mediaServicesDidReset
         ? 'The system reset its audio'
         : status.error || undefined,
