@@ -22,7 +22,7 @@ const CFI = new RegExp(
 )
 
 /** The steps of a path such as /4/2/1. */
-export const stepsOf = (path: string) => (path === '' ? [] : path.slice(1).split('/').map(Number))
+const stepsOf = (path: string) => (path === '' ? [] : path.slice(1).split('/').map(Number))
 
 function parse(cfi: string): (CfiRange & { base: string }) | undefined {
   if (cfi.length > MAX_CFI_LENGTH) return undefined
