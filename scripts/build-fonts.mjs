@@ -45,8 +45,10 @@ function unpackWoff(woff) {
 }
 
 // Android's own text cannot use WOFF, and OpenDyslexic is published in no other form.
-const woff = readFileSync(`${OPEN_DYSLEXIC}/files/opendyslexic-latin-400-normal.woff`)
-writeFileSync(`${OUT}/OpenDyslexic.generated.otf`, unpackWoff(woff))
+for (const face of ['400-normal', '400-italic', '700-normal', '700-italic']) {
+  const woff = readFileSync(`${OPEN_DYSLEXIC}/files/opendyslexic-latin-${face}.woff`)
+  writeFileSync(`${OUT}/OpenDyslexic-${face}.generated.otf`, unpackWoff(woff))
+}
 
 const licences = [
   ...Object.entries(LICENCE_FILES).map(([name, folder]) => [

@@ -1,5 +1,4 @@
-import { fileBase64 as onPhone } from './fileBase64'
-import { fileBase64 as inBrowser } from './fileBase64.web'
+import type { FileBase64 } from './fileBase64.types'
 
 const mockBytes = Buffer.from(Array.from({ length: 20_000 }, (_, index) => index % 256))
 
@@ -18,9 +17,10 @@ jest
     async (uri) => new Response(mockBytes, { status: uri === 'font' ? 200 : 404 }),
   )
 
-test.each(Object.entries({ onPhone, inBrowser }))(
+test.each(['./fileBase64', './fileBase64.web'])(
   '%s gives every byte of a file, and rejects for a missing one',
-  async (_, fileBase64) => {
+  async (side) => {
+    const fileBase64: FileBase64 = require(side).fileBase64
     expect(await fileBase64('font')).toBe(mockBytes.toString('base64'))
     await expect(fileBase64('missing')).rejects.toThrow()
   },

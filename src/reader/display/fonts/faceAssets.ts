@@ -27,10 +27,10 @@ export const FACE_ASSETS: Record<BundledFont, { regular: number } & { [F in Face
       bold: require('@expo-google-fonts/lexend/700Bold/Lexend_700Bold.ttf'),
     },
     openDyslexic: {
-      regular: require('./OpenDyslexic.generated.otf'),
-      italic: require('@fontsource/opendyslexic/files/opendyslexic-latin-400-italic.woff2'),
-      bold: require('@fontsource/opendyslexic/files/opendyslexic-latin-700-normal.woff2'),
-      boldItalic: require('@fontsource/opendyslexic/files/opendyslexic-latin-700-italic.woff2'),
+      regular: require('./OpenDyslexic-400-normal.generated.otf'),
+      italic: require('./OpenDyslexic-400-italic.generated.otf'),
+      bold: require('./OpenDyslexic-700-normal.generated.otf'),
+      boldItalic: require('./OpenDyslexic-700-italic.generated.otf'),
     },
     literata: {
       regular: require('@expo-google-fonts/literata/400Regular/Literata_400Regular.ttf'),

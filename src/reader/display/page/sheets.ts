@@ -119,6 +119,7 @@ function userRules({ prefs, colors, font }: Look, text: PreparedText): string[] 
       'background-color:transparent',
       `border-color:${colors.secondary}`,
       'text-shadow:none',
+      'box-shadow:none',
       'font-synthesis:weight style small-caps',
       `-webkit-text-stroke:${prefs.heavier ? HEAVIER_STROKE_EM : 0}em currentcolor`,
       ...spacing,
