@@ -25,6 +25,9 @@
         outline: 2px solid #e0654a;
         outline-offset: -2px;
       }
+      [role='searchbox']:focus-visible {
+        outline: 0;
+      }
     </style>
   </head>
   <body>

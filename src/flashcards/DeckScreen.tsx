@@ -7,7 +7,8 @@ import { useHasProvider } from '@/ai/provider'
 import { formatCount } from '@/lib/format'
 import { routes } from '@/lib/routes'
 import { withRouteBook } from '@/library/withRouteBook'
-import { useCollectionInFront } from '@/storage/useCollectionInFront'
+import { useInFront } from '@/lib/useInFront'
+import { useCollection } from '@/storage/useCollection'
 import { Button } from '@/ui/Button'
 import { Card } from '@/ui/Card'
 import { Chip } from '@/ui/Chip'
@@ -28,7 +29,7 @@ export const DeckScreen = withRouteBook(function Deck({ book }) {
   const { bottom } = useSafeAreaInsets()
   const today = useToday()
   const hasProvider = useHasProvider()
-  const all = useCollectionInFront(flashcards)
+  const all = useCollection(useInFront(flashcards))
   const cards = useMemo(() => cardsOf(all ?? [], book.id), [all, book.id])
   const dueCount = cards.filter((card) => isDue(card, today)).length
   return (

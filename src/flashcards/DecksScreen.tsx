@@ -7,7 +7,7 @@ import { BookCover } from '@/library/BookCover'
 import { books } from '@/library/books'
 import { notes } from '@/notes/notes'
 import { useCollection } from '@/storage/useCollection'
-import { useCollectionInFront } from '@/storage/useCollectionInFront'
+import { useInFront } from '@/lib/useInFront'
 import { Chip } from '@/ui/Chip'
 import { EmptyState } from '@/ui/EmptyState'
 import { Group } from '@/ui/Group'
@@ -26,8 +26,8 @@ import { useToday } from './useToday'
 export function DecksScreen() {
   const { column } = useLayout()
   const library = useCollection(books) ?? []
-  const cards = useCollectionInFront(flashcards)
-  const decks = decksOf(library, cards ?? [], useCollectionInFront(notes) ?? [], useToday())
+  const cards = useCollection(useInFront(flashcards))
+  const decks = decksOf(library, cards ?? [], useCollection(useInFront(notes)) ?? [], useToday())
   return (
     <Screen
       title="Flashcards"

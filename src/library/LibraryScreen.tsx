@@ -5,7 +5,7 @@ import { routes } from '@/lib/routes'
 import { useStore } from '@/lib/useStore'
 import { playbackStates } from '@/player/playbackStates'
 import { useCollection } from '@/storage/useCollection'
-import { useCollectionInFront } from '@/storage/useCollectionInFront'
+import { useInFront } from '@/lib/useInFront'
 import { Chip } from '@/ui/Chip'
 import { EmptyState } from '@/ui/EmptyState'
 import { IconButton } from '@/ui/IconButton'
@@ -29,7 +29,7 @@ export function LibraryScreen() {
   const styles = useStyles()
   const { hasTwoPanes, margin } = useLayout()
   const all = useCollection(books) ?? []
-  useCollectionInFront(playbackStates)
+  useCollection(useInFront(playbackStates))
   const { order } = useStore(shelfPrefs)
   const [query, setQuery] = useState('')
   const [sorting, setSorting] = useState(false)

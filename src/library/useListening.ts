@@ -1,4 +1,5 @@
 import { inBackground } from '@/lib/failure'
+import { useInFront } from '@/lib/useInFront'
 import { useStore } from '@/lib/useStore'
 import { playbackStates } from '@/player/playbackStates'
 import { player } from '@/player/player'
@@ -9,8 +10,11 @@ import { progressOf } from './progress'
 
 /** Where the listener is in a book, as last saved, and its play button. */
 export function useListening(book: Book) {
-  const state = useRecord(playbackStates, book.id)
-  const playing = useStore(player.state, (now) => now?.book.id === book.id && now.playing)
+  const state = useRecord(useInFront(playbackStates), book.id)
+  const playing = useStore(
+    useInFront(player.state),
+    (now) => now?.book.id === book.id && now.playing,
+  )
   const positionMs = state?.positionMs ?? 0
   return {
     positionMs,

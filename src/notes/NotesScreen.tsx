@@ -8,7 +8,7 @@ import { withRouteBook } from '@/library/withRouteBook'
 import { shareMarkdown } from '@/platform/shareMarkdown'
 import { withPro } from '@/pro/entitlement'
 import { useCollection } from '@/storage/useCollection'
-import { useCollectionInFront } from '@/storage/useCollectionInFront'
+import { useInFront } from '@/lib/useInFront'
 import { Chip } from '@/ui/Chip'
 import { ChipRow } from '@/ui/ChipRow'
 import { EmptyState } from '@/ui/EmptyState'
@@ -27,7 +27,7 @@ const ALL_BOOKS = { id: '', title: 'All books' }
 /** The Notes tab or, with `book`, that book's notes. */
 export function NotesScreen({ book }: { book?: Book }) {
   const { column } = useLayout()
-  const all = useCollectionInFront(notes)
+  const all = useCollection(useInFront(notes))
   const library = useCollection(books)
   const [query, setQuery] = useState('')
   const [chosenId, setChosenId] = useState('')

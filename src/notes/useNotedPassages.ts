@@ -1,14 +1,14 @@
 import { useEffect, useMemo } from 'react'
 import { companions } from '@/companion/companions'
 import { inBackground } from '@/lib/failure'
-import { useRecord } from '@/storage/useCollection'
-import { useCollectionInFront } from '@/storage/useCollectionInFront'
+import { useCollection, useRecord } from '@/storage/useCollection'
+import { useInFront } from '@/lib/useInFront'
 import { anchorNotes } from './anchoring'
 import { notes, type Note } from './notes'
 
 /** The book's notes that have a passage in its present EPUB. */
 export function useNotedPassages(bookId: string) {
-  const all = useCollectionInFront(notes)
+  const all = useCollection(useInFront(notes))
   const epubPath = useRecord(companions, bookId)?.epubPath
   useEffect(() => inBackground(anchorNotes(bookId)), [bookId, epubPath])
   return useMemo(

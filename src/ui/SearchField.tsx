@@ -66,8 +66,5 @@ const useStyles = themedStyles((colors) => ({
     fontFamily: faces.regular,
     fontSize: 16,
     color: colors.text,
-    // The pill shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }))
