@@ -20,6 +20,11 @@ export interface ReaderPage extends Channel {
   onSection(prepare: (section: Section) => void | Promise<void>): void
   /** Undefined while the CFI's section is not in the page, or when it points at nothing. */
   rangeOf(cfi: string): Range | undefined
+  cfiOf(range: Range): string
+  /** Whether the first line of a range is on screen. */
+  isOnScreen(range: Range): boolean
+  /** After text has moved or a section has come. */
+  onLayout(listener: () => void): Unsubscribe
   /** Marks a range or ranges for `::highlight(name)`, also in sections that come later. */
   paint(name: string, cfis: string[], priority?: number): void
   /** Brings a passage on screen, unless it is already in the middle band or on the page. */

@@ -1,0 +1,33 @@
+import { useLocalSearchParams } from 'expo-router'
+import { useState } from 'react'
+import { CompanionCard } from '@/companion/CompanionCard'
+import { companions } from '@/companion/companions'
+import { withRouteBook } from '@/library/withRouteBook'
+import { useCollection } from '@/storage/useCollection'
+import { Screen } from '@/ui/Screen'
+import { OpenBook } from './OpenBook'
+
+export const ReaderScreen = withRouteBook(function Reader({ book }) {
+  const { cfi, follow } = useLocalSearchParams<{ cfi?: string; follow?: string }>()
+  const [attempt, setAttempt] = useState(0)
+  if (!useCollection(companions)) return null
+  const epubPath = companions.get(book.id)?.epubPath
+  if (!epubPath) {
+    return (
+      <Screen title={book.title}>
+        <CompanionCard book={book} />
+      </Screen>
+    )
+  }
+  return (
+    <OpenBook
+      key={`${epubPath} ${attempt}`}
+      bookId={book.id}
+      title={book.title}
+      epubPath={epubPath}
+      cfi={cfi}
+      follow={follow === '1'}
+      onRetry={() => setAttempt(attempt + 1)}
+    />
+  )
+})

@@ -1,0 +1,135 @@
+import { toBase64 } from '@/lib/base64'
+import type { ByteSource } from '@/lib/bytes'
+import { asFailure, Failure } from '@/lib/failure'
+import { createQueue } from '@/lib/queue'
+import { createSignal, createStore } from '@/lib/store'
+import { createChannel, type Envelope } from './channel'
+import * as messages from './messages'
+import type { ContentsRow, Place, Target } from './messages'
+import type { ReaderHandle } from './readerHandle'
+
+export interface ShownBook {
+  contents: ContentsRow[]
+  isRightToLeft: boolean
+}
+
+interface Options {
+  bookId: string
+  openSource(): Promise<ByteSource>
+  savePlace(place: Place): void
+  /** For what fails once the text is showing. */
+  onFailure(failure: Failure): void
+}
+
+export type Reader = ReturnType<typeof createReader>
+
+/** The screen's end of one open book. It outlives the page, which the system may kill. */
+export function createReader({ bookId, openSource, savePlace, onFailure }: Options) {
+  const shown = createStore<ShownBook | Failure | undefined>(undefined)
+  const place = createStore<Place | undefined>(undefined)
+  /** Where the text was before the last jump. */
+  const wayBack = createStore<Target | undefined>(undefined)
+  const browsed = createSignal()
+  const kept = new Map<string, Envelope>()
+  const inTurn = createQueue()
+  let post: ((envelope: Envelope) => void) | undefined
+  let phase: 'loading' | 'ready' | 'opened' = 'loading'
+  let firstTarget: Target | undefined
+  let source: Promise<ByteSource> | undefined
+
+  const { channel, receive } = createChannel((envelope) => phase !== 'loading' && post?.(envelope))
+
+  function fail(error: unknown) {
+    const failure = asFailure(error, 'This book could not be opened')
+    if (shown.get()) onFailure(failure)
+    else shown.set(failure)
+  }
+
+  async function openInPage() {
+    if (phase !== 'ready' || !firstTarget) return
+    phase = 'opened'
+    const { size } = await (source ??= openSource())
+    const cfi = place.get()?.cfi
+    channel.send(messages.openBook, { size, at: cfi ? { cfi } : firstTarget })
+  }
+
+  channel.on(messages.pageReady, () => {
+    phase = 'ready'
+    for (const envelope of kept.values()) post?.(envelope)
+    openInPage().catch(fail)
+  })
+  channel.on(messages.askBytes, ({ id, offset, length }) => {
+    inTurn(async () => {
+      const bytes = await (await source)?.read(offset, length)
+      if (bytes) channel.send(messages.giveBytes, { id, base64: toBase64(bytes) })
+    }).catch(fail)
+  })
+  channel.on(messages.bookShown, shown.set)
+  channel.on(messages.placeChanged, (next) => {
+    place.set(next)
+    savePlace(next)
+  })
+  channel.on(messages.browsed, () => browsed.emit())
+  channel.on(messages.pageFailed, ({ message, detail }) => fail(new Failure(message, detail)))
+
+  const handle: ReaderHandle = {
+    ...channel,
+    bookId,
+    onBrowse: browsed.subscribe,
+    keep(message, payload, key = message.type) {
+      kept.set(key, { type: message.type, payload })
+      channel.send(message, payload)
+    },
+  }
+
+  function goTo(target: Target) {
+    browsed.emit()
+    channel.send(messages.goTo, target)
+  }
+
+  return {
+    ...handle,
+    shown,
+    place,
+    wayBack,
+    receive,
+
+    /** Joins a new page. Returns the undo. */
+    connect(postToPage: (envelope: Envelope) => void) {
+      post = postToPage
+      return () => {
+        post = undefined
+        phase = 'loading'
+      }
+    },
+
+    /** Shows the book, once the page is there too. */
+    open(at: Target) {
+      firstTarget ??= at
+      openInPage().catch(fail)
+    },
+
+    close() {
+      const closing = source
+      source = undefined
+      void inTurn(() => Promise.allSettled([closing?.then((file) => file.close())]))
+    },
+
+    jump(target: Target) {
+      const cfi = place.get()?.cfi
+      wayBack.set(cfi ? { cfi } : undefined)
+      goTo(target)
+    },
+
+    goBack() {
+      const target = wayBack.get()
+      wayBack.set(undefined)
+      if (target) goTo(target)
+    },
+
+    turn(step: 1 | -1) {
+      browsed.emit()
+      channel.send(messages.turnPage, step)
+    },
+  }
+}

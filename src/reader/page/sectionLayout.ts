@@ -1,0 +1,126 @@
+import type { Contents } from './epubjs'
+import { screenLengthOf, type Track } from './scroller'
+
+export interface Geometry extends Track {
+  marginPercent: number
+}
+
+export interface Size {
+  width: number
+  height: number
+}
+
+const MAX_COLUMN_PX = 660
+/** From this width a page holds two columns. */
+const SPREAD_FROM_PX = 960
+/** Above and below the text of a page; epub.js uses the same. */
+const PAGE_PADDING_PX = 20
+const SECTION_PADDING_PX = 28
+const FIXED_PAGE_GAP_PX = 8
+
+/** The frame's size is ours to decide, whatever the publisher's sheet says. */
+export const FRAME_CSS = `@layer frame {
+  html, body { min-width: 0 !important; max-width: none !important; min-height: 0 !important;
+    max-height: none !important; margin: 0 !important; border: 0 !important; float: none !important;
+    position: static !important; overflow: visible !important; display: block !important;
+    width: auto !important; height: auto !important; columns: auto !important; }
+  html { padding: 0 !important; }
+  body { display: flow-root !important; overflow-wrap: break-word; }
+  img, svg:not(svg svg) { max-width: min(100%, var(--text-width)) !important; box-sizing: border-box;
+    max-height: var(--text-height) !important; object-fit: contain; break-inside: avoid; }
+  [data-wide] { display: block !important; overflow: auto !important; box-sizing: border-box !important;
+    max-inline-size: 100% !important; min-inline-size: 0 !important; margin-inline: 0 !important;
+    max-block-size: var(--wide-limit) !important; }
+}
+:where(body > :not([dir])) { direction: var(--text-direction); }`
+
+export const FIXED_CSS = `body { margin: 0; } body > svg:only-child { width: 100%; height: 100%; }`
+
+/** What epub.js and the code below set on the body. */
+const BODY_PROPERTIES = [
+  ...['width', 'height', 'box-sizing', 'direction'],
+  ...['padding-top', 'padding-right', 'padding-bottom', 'padding-left'],
+  ...['column-width', 'column-gap', 'column-fill', '-webkit-column-axis'],
+]
+
+/** Text that runs across the track is cut into columns, one a screen; other text just flows. */
+const isInColumns = ({ axis }: Track, isVertical: boolean) => isVertical === (axis === 'y')
+
+export function arrangeText(
+  document: Document,
+  contents: Contents,
+  geometry: Geometry,
+  isVertical: boolean,
+) {
+  const { width, height } = geometry
+  const { style } = document.body
+  const root = document.documentElement.style
+  const inColumns = isInColumns(geometry, isVertical)
+  const columnCount = inColumns && !isVertical && width >= SPREAD_FROM_PX ? 2 : 1
+  const lineRoom = isVertical ? height : width / columnCount
+  const marginPx = (Math.min(width, lineRoom) * geometry.marginPercent) / 100
+  const gap = Math.round(Math.max(2 * marginPx, lineRoom - MAX_COLUMN_PX))
+  const lineLength = Math.floor(lineRoom - gap)
+  const blockRoom = (isVertical ? width : height) - 2 * PAGE_PADDING_PX
+
+  // epub.js reads each length back as it sets it, which would lay the text out several times.
+  root.setProperty('display', 'none', 'important')
+  for (const property of BODY_PROPERTIES) style.removeProperty(property)
+  if (inColumns) {
+    const direction = geometry.isRightToLeft ? 'rtl' : 'ltr'
+    contents.columns(width, height, lineLength, gap, direction)
+    style.direction = root.direction = isVertical ? 'ltr' : direction
+  } else {
+    contents.size(isVertical ? -1 : width, isVertical ? height : -1)
+    const [block, inline] = [`${SECTION_PADDING_PX}px`, `${gap / 2}px`]
+    style.padding = isVertical ? `${inline} ${block}` : `${block} ${inline}`
+  }
+  for (const property of BODY_PROPERTIES) {
+    style.setProperty(property, style.getPropertyValue(property), 'important')
+  }
+  style.removeProperty('max-width')
+  root.setProperty('--text-width', `${isVertical ? blockRoom : lineLength}px`)
+  root.setProperty('--text-height', `${isVertical ? lineLength : blockRoom}px`)
+  // A box that scrolls cannot be cut across pages, so there it must fit one.
+  root.setProperty('--wide-limit', inColumns ? `${blockRoom}px` : 'none')
+  root.removeProperty('display')
+}
+
+/** Tables and code that cannot fit the line scroll sideways; the rest stay ordinary blocks. */
+export function markWideBlocks(document: Document, isVertical: boolean) {
+  const blocks = [...document.querySelectorAll('table:not(table table), pre, math[display=block]')]
+  for (const block of blocks) block.setAttribute('data-wide', '')
+  const fits = blocks.map((block) =>
+    isVertical
+      ? block.scrollHeight <= block.clientHeight + 1
+      : block.scrollWidth <= block.clientWidth + 1,
+  )
+  blocks.forEach((block, index) => {
+    block.toggleAttribute('data-wide', !fits[index])
+    if (fits[index]) block.removeAttribute('tabindex')
+    else block.setAttribute('tabindex', '0')
+  })
+}
+
+/** How far the text reaches along the track. The frame must be one screen in size. */
+export function measureText(document: Document, track: Track, isVertical: boolean): number {
+  const root = document.documentElement
+  const screen = screenLengthOf(track)
+  const overflow = track.axis === 'x' ? root.scrollWidth : root.scrollHeight
+  if (isInColumns(track, isVertical)) return Math.ceil((overflow - 2) / screen) * screen
+  const { width, height } = document.body.getBoundingClientRect()
+  return overflow > screen ? overflow : Math.ceil(track.axis === 'x' ? width : height)
+}
+
+/** Scales a fixed page to the screen. Gives the frame's size and its length along the track. */
+export function arrangeFixed(contents: Contents, page: Size, track: Track) {
+  const fillsScreen = track.isPaged || track.axis === 'x'
+  const scale = Math.min(track.width / page.width, fillsScreen ? track.height / page.height : 2)
+  const frame = { width: page.width * scale, height: page.height * scale }
+  contents.viewport(page)
+  contents.fit(frame.width, frame.height)
+  return {
+    frame,
+    length: fillsScreen ? screenLengthOf(track) : Math.ceil(frame.height) + FIXED_PAGE_GAP_PX,
+  }
+}

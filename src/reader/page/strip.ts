@@ -1,0 +1,118 @@
+import { formatCfi, parseCfi, type CfiPoint } from '@/epub/cfi'
+import type { Epub } from '@/epub/openEpub'
+import { boundaryPoint, cfiPointOf, domPointOf, rangeBetween } from './domCfi'
+import { openFrame, type Frame } from './frame'
+import { firstPointShown, lineRectsOf, rectAt, type Span } from './geometry'
+import { startOfSection } from './positions'
+import type { Scroller } from './scroller'
+import type { TextOf } from './sectionTexts'
+
+export interface StripOptions {
+  epub: Epub
+  textOf: TextOf
+  element: HTMLElement
+  scroller: Scroller
+  /** Styles a section and listens to it, before it is measured. */
+  prepare(frame: Frame): Promise<void>
+}
+
+export type Strip = ReturnType<typeof createStrip>
+
+/** The few sections that are in the page, end to end, and where things in them lie on screen. */
+export function createStrip({ epub, textOf, element, scroller, prepare }: StripOptions) {
+  let frames: Frame[] = []
+  let arriving: Frame[] = []
+
+  const frameAt = (index: number) => frames.find((frame) => frame.index === index)
+  const frameOf = (node: Node) => frames.find(({ document }) => document === node.ownerDocument)
+  const spanOfFrame = (frame: Frame) => scroller.spanOf(frame.slot.getBoundingClientRect())
+  const spanIn = (frame: Frame, rect: DOMRect) => scroller.spanOf(rect, frame.origin())
+
+  return {
+    frames: () => frames,
+    /** With those that are being prepared, which must not miss a change of style. */
+    allFrames: () => [...frames, ...arriving],
+    frameAt,
+    spanOfFrame,
+    spanIn,
+
+    /** The section that reading goes on to. Notes and the like are reached by their links only. */
+    neighbourOf(index: number, step: 1 | -1): number | undefined {
+      for (let next = index + step; epub.spine[next]; next += step) {
+        if (epub.spine[next].linear && epub.spine[next].href) return next
+      }
+      return undefined
+    },
+
+    /** The frame has no length, and is not one of `frames`, until it is added. */
+    async open(index: number, side: 'prepend' | 'append'): Promise<Frame> {
+      const { root } = await textOf(index)
+      const slot = document.createElement('section')
+      element[side](slot)
+      try {
+        const frame = await openFrame(epub, index, root, slot)
+        arriving = [frame]
+        await prepare(frame)
+        await frame.loadFontsInUse()
+        return frame
+      } catch (error) {
+        arriving = []
+        slot.remove()
+        throw error
+      }
+    },
+
+    add(frame: Frame) {
+      arriving = []
+      frames = [...frames, frame].sort((a, b) => a.index - b.index)
+    },
+
+    remove(frame: Frame) {
+      frames = frames.filter((other) => other !== frame)
+      frame.close()
+    },
+
+    /** Where the line that holds a place lies. Undefined while its section is not in the page. */
+    spanOfPoint(point: CfiPoint): Span | undefined {
+      const frame = frameAt(point.spineIndex)
+      if (!frame) return undefined
+      const whole = spanOfFrame(frame)
+      if (frame.isFixed || point.steps.length <= frame.root.steps.length) return whole
+      const rect = rectAt(frame.root.element, domPointOf(frame.root, point))
+      return rect ? spanIn(frame, rect) : { start: whole.end - 2, end: whole.end }
+    },
+
+    linesOf(range: Range): Span[] {
+      const frame = frameOf(range.startContainer)
+      if (!frame) return []
+      const origin = frame.origin()
+      return lineRectsOf(range).map((rect) => scroller.spanOf(rect, origin))
+    },
+
+    firstPointShown(): CfiPoint | undefined {
+      for (const frame of frames) {
+        const { start, end } = spanOfFrame(frame)
+        if (end <= 1 || (frame.isFixed && start + end < 0)) continue
+        if (frame.isFixed || start >= -1) return startOfSection(frame.index)
+        const origin = frame.origin()
+        const point = firstPointShown(frame.root.element, (rect) => scroller.spanOf(rect, origin))
+        if (point) return cfiPointOf(frame.root, point)
+      }
+      return undefined
+    },
+
+    rangeOf(cfi: string): Range | undefined {
+      const parsed = parseCfi(cfi)
+      const frame = parsed && frameAt(parsed.start.spineIndex)
+      return frame && rangeBetween(frame.root, parsed.start, parsed.end)
+    },
+
+    /** The range must lie in one of `frames`. */
+    cfiOf({ startContainer, startOffset, endContainer, endOffset }: Range): string {
+      const { root } = frameOf(startContainer) as Frame
+      const start = cfiPointOf(root, boundaryPoint(root, startContainer, startOffset))
+      const end = cfiPointOf(root, boundaryPoint(root, endContainer, endOffset))
+      return formatCfi(epub.spine[root.index].cfiBase, start, end)
+    },
+  }
+}

@@ -1,0 +1,232 @@
+import { parseCfi, type CfiPoint } from '@/epub/cfi'
+import { clamp } from '@/lib/numbers'
+import { createQueue } from '@/lib/queue'
+import { createSignal } from '@/lib/store'
+import type { Layout } from '../messages'
+import { createFiller } from './filler'
+import type { Frame } from './frame'
+import type { Span } from './geometry'
+import { createScroller } from './scroller'
+import type { Geometry } from './sectionLayout'
+import { createStrip, type StripOptions } from './strip'
+
+/** Shares of the screen. A passage is put at the first, and left alone inside the band. */
+const PASSAGE_AT = 0.25
+const BAND = { start: 0.08, end: 0.68 }
+const SCROLL_STEP = 0.7
+/** Air above a line that is put at the top. */
+const TOP_GAP_PX = 12
+const TURN_MS = 220
+const FOLLOW_MS = 450
+/** Further than this many screens, a glide would be a blur. */
+const LONGEST_GLIDE = 2
+
+/** The place that stays put when text moves, and how far down the screen it stands. */
+interface Anchor {
+  point: CfiPoint
+  startPx: number
+}
+
+export type View = ReturnType<typeof createView>
+
+/** What part of the book is on screen, and every way in which that changes. */
+export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout: Layout) {
+  const { epub, element } = options
+  const laidOut = createSignal()
+  const moved = createSignal<CfiPoint>()
+  const inTurn = createQueue()
+  let layout = firstLayout
+  let isVertical = false
+  let geometry = measureScreen()
+  const scroller = createScroller(element, geometry)
+  const strip = createStrip({ ...options, scroller })
+  /** Only a move replaces it, so that no number of reflows or reopenings makes it drift. */
+  let anchor: Anchor | undefined
+  let hasMoved = false
+  /** Counts moves; one that finds a later number has been overtaken. */
+  let moves = 0
+  let turningTo: number | undefined
+
+  function measureScreen(): Geometry {
+    const isPaged = layout.flow === 'pages'
+    return {
+      axis: isPaged === isVertical ? 'y' : 'x',
+      isRightToLeft: isVertical || epub.direction === 'rtl',
+      isPaged,
+      width: Math.max(1, document.documentElement.clientWidth),
+      height: Math.max(1, document.documentElement.clientHeight),
+      marginPercent: layout.marginPercent,
+    }
+  }
+
+  const screen = () => scroller.screenLength()
+  const pageOf = (offset: number) => Math.round(offset / screen()) * screen()
+
+  function offsetFor({ start }: Span, startPx: number) {
+    const at = scroller.offset() + start
+    return geometry.isPaged ? Math.floor((at + 2) / screen()) * screen() : at - startPx
+  }
+
+  function takeAnchor() {
+    scroller.noticeUser()
+    const point = hasMoved ? strip.firstPointShown() : undefined
+    hasMoved = false
+    if (!point) return
+    anchor = { point, startPx: strip.spanOfPoint(point)?.start ?? 0 }
+    moved.emit(point)
+  }
+
+  function returnToAnchor() {
+    const span = anchor && strip.spanOfPoint(anchor.point)
+    if (!anchor || !span) return
+    const target = offsetFor(span, Math.min(anchor.startPx, screen() / 2))
+    if (Math.abs(target - scroller.offset()) >= 1) scroller.jumpTo(target)
+    else scroller.accept()
+  }
+
+  /** Changes what is in the page under the anchor. */
+  function keepingPlace(change: () => void) {
+    takeAnchor()
+    change()
+    returnToAnchor()
+    laidOut.emit()
+  }
+
+  function layOutAll() {
+    const next = measureScreen()
+    if (JSON.stringify(next) !== JSON.stringify(geometry)) {
+      if (anchor && next.isPaged !== geometry.isPaged) anchor.startPx = TOP_GAP_PX
+      scroller.setTrack((geometry = next))
+    }
+    for (const frame of strip.frames()) frame.measure(geometry)
+  }
+
+  function add(frame: Frame) {
+    strip.add(frame)
+    // A cover or a title page runs across even in a vertical book, so the first vertical one decides.
+    if (frame.isVertical && !isVertical) {
+      isVertical = true
+      layOutAll()
+    } else frame.measure(geometry)
+  }
+
+  const fill = createFiller({
+    strip,
+    scroller,
+    inTurn,
+    add,
+    keepingPlace,
+    geometry: () => geometry,
+  })
+
+  function arrive() {
+    hasMoved = true
+    takeAnchor()
+    fill()
+  }
+
+  async function glideTo(target: number, durationMs: number) {
+    const move = ++moves
+    const isFar = Math.abs(target - scroller.offset()) > LONGEST_GLIDE * screen()
+    // Vertical pages are stacked, and sliding up would belie a swipe sideways.
+    if (isFar || (geometry.isPaged && isVertical)) scroller.jumpTo(target)
+    else await scroller.glideTo(target, durationMs)
+    if (move !== moves) return
+    turningTo = undefined
+    arrive()
+  }
+
+  /** Puts a place at the top, or with `isPassage` a little way down. */
+  function show(point: CfiPoint, isPassage = false) {
+    const move = ++moves
+    turningTo = undefined
+    return inTurn(async () => {
+      if (move !== moves) return
+      const frame =
+        strip.frameAt(point.spineIndex) ?? (await strip.open(point.spineIndex, 'append'))
+      if (!strip.frames().includes(frame)) {
+        strip.frames().forEach(strip.remove)
+        add(frame)
+      }
+      const isStart = point.steps.length <= frame.root.steps.length
+      anchor = { point, startPx: isStart ? 0 : isPassage ? screen() * PASSAGE_AT : TOP_GAP_PX }
+      hasMoved = false
+      returnToAnchor()
+      laidOut.emit()
+      moved.emit(point)
+      fill()
+    })
+  }
+
+  async function reveal(cfi: string) {
+    const point = parseCfi(cfi)?.start
+    if (!point || !anchor || point.spineIndex >= epub.spine.length) return
+    const first = strip.spanOfPoint(point)
+    if (!first) return show(point, true)
+    const range = strip.rangeOf(cfi)
+    const end = (range && strip.linesOf(range).at(-1)?.end) ?? first.end
+    const isInPlace = geometry.isPaged
+      ? first.start >= -2 && first.start < screen() - 2
+      : first.start >= screen() * BAND.start && end <= screen() * BAND.end
+    if (isInPlace) return
+    // A long sentence starts higher, so that more of it shows.
+    const startPx = clamp(
+      screen() * BAND.end - (end - first.start),
+      screen() * BAND.start + 1,
+      screen() * PASSAGE_AT,
+    )
+    await glideTo(Math.max(0, offsetFor(first, startPx)), geometry.isPaged ? TURN_MS : FOLLOW_MS)
+  }
+
+  /** A page, or most of a screen. Quick turns add up. `from` is where a drag began. */
+  function turn(step: 1 | 0 | -1, from = turningTo ?? scroller.offset()) {
+    const target = geometry.isPaged
+      ? pageOf(from) + step * screen()
+      : from + step * screen() * SCROLL_STEP
+    turningTo = clamp(target, 0, scroller.maxOffset())
+    void glideTo(turningTo, TURN_MS)
+  }
+
+  async function reflow(change: () => void | Promise<void>) {
+    takeAnchor()
+    await change()
+    await Promise.all(strip.frames().map((frame) => frame.loadFontsInUse()))
+    keepingPlace(layOutAll)
+    fill()
+  }
+
+  scroller.onUserScroll(() => {
+    moves++
+    turningTo = undefined
+    hasMoved = true
+    fill()
+  })
+  scroller.onRest(() => {
+    // Dragging a selection's handle, or tabbing to a link, can leave the track between two pages.
+    const offset = scroller.offset()
+    if (geometry.isPaged && !scroller.isGliding() && Math.abs(pageOf(offset) - offset) >= 1) turn(0)
+    else if (!scroller.isGliding()) takeAnchor()
+    fill()
+  })
+  window.addEventListener('resize', () => {
+    // A screen behind another has no size.
+    if (document.documentElement.clientWidth > 0) void reflow(() => undefined)
+  })
+
+  return {
+    strip,
+    scroller,
+    show,
+    reveal,
+    turn,
+    reflow,
+    setLayout: (next: Layout) => reflow(() => void (layout = next)),
+    geometry: () => geometry,
+    onLayout: laidOut.subscribe,
+    onMove: moved.subscribe,
+    isOnScreen(range: Range) {
+      const [line] = strip.linesOf(range)
+      return line !== undefined && line.start >= -2 && line.end <= screen() + 2
+    },
+  }
+}

@@ -1,0 +1,60 @@
+import { setStringAsync } from 'expo-clipboard'
+import { StyleSheet } from 'react-native'
+import { startCard } from '@/flashcards/capture'
+import { inBackground } from '@/lib/failure'
+import { startNote } from '@/notes/capture'
+import { Icon } from '@/ui/Icon'
+import { Text } from '@/ui/Text'
+import { showToast } from '@/ui/toast'
+import { Touch } from '@/ui/Touch'
+import type { Reader } from '../createReader'
+import { dismiss } from '../messages'
+import type { Passage, PassageAction } from '../readerHandle'
+import { FloatingPill } from './FloatingPill'
+
+const studyActions = (bookId: string): PassageAction[] => [
+  {
+    label: 'Note',
+    icon: 'edit-note',
+    run: ({ cfi, text }) => startNote({ bookId, cfi, quote: text }),
+  },
+  { label: 'Flashcard', icon: 'style', run: ({ text }) => startCard({ bookId, quote: text }) },
+  {
+    label: 'Copy',
+    icon: 'content-copy',
+    run: ({ text }) =>
+      inBackground(
+        setStringAsync(text).then((done) =>
+          showToast({ message: done ? 'Copied' : 'Could not copy' }),
+        ),
+      ),
+  },
+]
+
+export function PassageBar({ reader, passage }: { reader: Reader; passage: Passage }) {
+  const actions = studyActions(reader.bookId)
+  return (
+    <FloatingPill role="toolbar" aria-label="Passage" style={styles.bar}>
+      {actions.map(({ label, icon, run }) => (
+        <Touch
+          key={label}
+          style={styles.action}
+          onPress={() => {
+            run(passage)
+            reader.send(dismiss, null)
+          }}
+        >
+          <Icon name={icon} size={20} color="accentText" />
+          <Text variant="label" centered maxFontSizeMultiplier={1.25}>
+            {label}
+          </Text>
+        </Touch>
+      ))}
+    </FloatingPill>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { flexWrap: 'nowrap', alignItems: 'stretch', paddingHorizontal: 10 },
+  action: { flexShrink: 1, minWidth: 52, minHeight: 56, alignItems: 'center', gap: 2, padding: 8 },
+})

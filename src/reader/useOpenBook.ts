@@ -1,0 +1,77 @@
+import { useEffect, useState } from 'react'
+import { isCfi } from '@/epub/cfi'
+import { inBackground, unattendedFailures } from '@/lib/failure'
+import { useLoad } from '@/lib/useLoad'
+import { useStore } from '@/lib/useStore'
+import { useNotedPassages } from '@/notes/useNotedPassages'
+import { files } from '@/platform/files'
+import { createReader, type Reader } from './createReader'
+import { readerPrefs } from './display/readerPrefs'
+import { useReaderColors } from './display/useReaderColors'
+import { useReaderDisplay } from './display/useReaderDisplay'
+import { markNoted, setLayout, type Target } from './messages'
+import { readingPlaces, savedTarget } from './readingPlaces'
+
+export interface Opening {
+  bookId: string
+  epubPath: string
+  /** A passage to show, such as a note's. */
+  cfi?: string
+  /** Opens at the narration. */
+  follow: boolean
+}
+
+async function firstTarget(reader: Reader, { bookId, epubPath, cfi }: Opening): Promise<Target> {
+  await readingPlaces.load()
+  const saved = savedTarget(bookId, epubPath)
+  if (cfi && isCfi(cfi)) {
+    reader.wayBack.set(saved)
+    return { passage: cfi }
+  }
+  return saved ?? { fraction: 0 }
+}
+
+/** Opens the book, and keeps its page up with the settings and the notes. */
+export function useOpenBook(opening: Opening): Reader {
+  const { bookId, epubPath } = opening
+  const [reader] = useState(() =>
+    createReader({
+      bookId,
+      openSource: () => files.open(epubPath),
+      savePlace: ({ cfi, fraction }) =>
+        inBackground(
+          readingPlaces.save({ bookId, epubPath, cfi, fraction }),
+          'Could not save your place',
+        ),
+      onFailure: unattendedFailures.emit,
+    }),
+  )
+  useEffect(() => reader.close, [reader])
+
+  const flow = useStore(readerPrefs, (prefs) => prefs.flow)
+  const marginPercent = useStore(readerPrefs, (prefs) => prefs.marginPercent)
+  const pageColor = useReaderColors().page
+  useEffect(
+    () => reader.keep(setLayout, { flow, marginPercent, pageColor }),
+    [reader, flow, marginPercent, pageColor],
+  )
+
+  const noted = useNotedPassages(bookId)
+  useEffect(
+    () =>
+      reader.keep(
+        markNoted,
+        noted.map(({ cfi }) => cfi),
+      ),
+    [reader, noted],
+  )
+
+  const isStyled = useReaderDisplay(reader)
+  const { value: target, failure } = useLoad(reader, () => firstTarget(reader, opening))
+  useEffect(() => {
+    if (failure) reader.shown.set(failure)
+    else if (isStyled && target) reader.open(target)
+  }, [reader, isStyled, target, failure])
+
+  return reader
+}
