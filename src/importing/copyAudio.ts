@@ -1,4 +1,4 @@
-import { withSource, type ByteSink, type ByteSource } from '@/lib/bytes'
+import { withSink, withSource, type ByteSink, type ByteSource } from '@/lib/bytes'
 import { Failure } from '@/lib/failure'
 import { files } from '@/platform/files'
 import type { PickedFile } from '@/platform/picking.types'
@@ -20,17 +20,6 @@ async function allFinished(work: (Promise<unknown> | undefined)[]) {
   }
 }
 
-async function withSink(path: string, fill: (sink: ByteSink) => Promise<void>) {
-  const sink = await files.create(path)
-  try {
-    await fill(sink)
-  } catch (error) {
-    await Promise.allSettled([sink.abort()])
-    throw error
-  }
-  await sink.close()
-}
-
 /**
  * Copies and hashes in one pass, with two blocks in memory: one is read while the other is written
  * and hashed. A file that the system has already copied for us is only hashed; see `moveCopies`.
@@ -41,6 +30,7 @@ export async function copyAudio(copies: readonly Copy[], { signal, onProgress }:
   let done = 0
 
   async function pump(picked: PickedFile, source: ByteSource, sink?: ByteSink) {
+    if (picked.size > 0 && source.size !== picked.size) throw changed(picked)
     let block = await source.read(0, HASH_BLOCK_BYTES)
     for (let offset = 0; offset < source.size;) {
       stopIfCancelled(signal)
@@ -57,7 +47,9 @@ export async function copyAudio(copies: readonly Copy[], { signal, onProgress }:
 
   for (const { picked, path } of copies) {
     await withSource(picked.open(), (source) =>
-      picked.copy ? pump(picked, source) : withSink(path, (sink) => pump(picked, source, sink)),
+      picked.copy
+        ? pump(picked, source)
+        : withSink(files.create(path), (sink) => pump(picked, source, sink)),
     )
   }
   stopIfCancelled(signal)

@@ -11,9 +11,9 @@ const MAX_FOLDER_ENTRIES = 20_000
 /** The one Android provider whose document ids are paths. */
 const DEVICE_STORAGE = 'content://com.android.externalstorage.documents/'
 
-function reading<T>(work: () => T): T {
+async function reading<T>(work: () => T | Promise<T>): Promise<T> {
   try {
-    return work()
+    return await work()
   } catch (error) {
     throw /permission|denied|EACCES|SecurityException/i.test(String(error))
       ? new AccessDenied()
@@ -24,7 +24,7 @@ function reading<T>(work: () => T): T {
 const picked = (file: File, path: string, size = file.size): PickedFile => ({
   path,
   size,
-  open: async () => reading(() => openHandle(file)),
+  open: () => reading(() => openHandle(file)),
 })
 
 function pickedDocument({ uri, name, size }: DocumentPickerAsset): PickedFile {
@@ -84,11 +84,11 @@ export const picking: Picking = {
     return (assets ?? []).map(pickedDocument)
   },
   async pickFolder() {
-    const folder = await Directory.pickDirectoryAsync().catch((error) =>
+    const folder = await reading(() => Directory.pickDirectoryAsync()).catch((error) =>
       isCancellation(error) ? undefined : Promise.reject(error),
     )
     if (!folder) return undefined
     const name = showsItsName(folder) ? nameOf(folder) : ''
-    return { name, files: reading(() => listFolder(folder)) }
+    return { name, files: await reading(() => listFolder(folder)) }
   },
 }

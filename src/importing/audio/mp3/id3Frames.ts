@@ -94,13 +94,15 @@ async function frameSize(body: TagBody, version: number, header: Uint8Array, sta
   return (await isFrameBoundary(body, start + other)) ? other : proper
 }
 
-export async function listFrames(body: TagBody, tag: Id3Tag): Promise<Id3Frame[]> {
+/** The frames, and where the last of them ends. */
+export async function listFrames(body: TagBody, tag: Id3Tag) {
   const { version } = tag
   const [idBytes, headerBytes] = version === 2 ? [3, 6] : [4, HEADER_BYTES]
   const meanings = FLAGS[version === 4 ? 4 : 3]
   const allUnsynchronised = version === 4 && Boolean(tag.flags & TAG.unsynchronised)
   const frames: Id3Frame[] = []
-  for (let at = body.start, n = 0; at + headerBytes <= body.end && n < MAX_FRAMES; n++) {
+  let at = body.start
+  for (let n = 0; at + headerBytes <= body.end && n < MAX_FRAMES; n++) {
     const header = await body.source.read(at, headerBytes)
     const id = charsAt(header, 0, idBytes)
     if (!FRAME_ID.test(id)) break
@@ -115,7 +117,7 @@ export async function listFrames(body: TagBody, tag: Id3Tag): Promise<Id3Frame[]
     }
     at = end
   }
-  return frames
+  return { frames, end: Math.min(at, body.end) }
 }
 
 export async function readFrame(source: ByteSource, frame: Id3Frame, most = frame.size) {

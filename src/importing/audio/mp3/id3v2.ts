@@ -73,7 +73,7 @@ async function readChapter(file: ByteSource, tag: Id3Tag, frame: Id3Frame) {
   if (timesAt + CHAPTER_TIMES_BYTES > lead.length) return undefined
   const startMs = viewOf(lead).getUint32(timesAt)
   const body = { source, start: start + timesAt + CHAPTER_TIMES_BYTES, end: start + size }
-  const inner = await listFrames(body, { ...tag, flags: 0 })
+  const { frames: inner } = await listFrames(body, { ...tag, flags: 0 })
   const title = inner.find(({ id }) => IDS.title.includes(id))
   // Copied, so that the buffer around it can go.
   return { startMs, title: title && (await readFrame(source, title, MAX_TEXT_BYTES)).slice() }
@@ -95,7 +95,7 @@ async function readOverdriveMarks(source: ByteSource, frames: Id3Frame[]) {
 export async function readId3v2(file: ByteSource, tag: Id3Tag) {
   const body = await openTagBody(file, tag)
   const { source } = body
-  const frames = await listFrames(body, tag)
+  const { frames, end } = await listFrames(body, tag)
   const framesOf = (field: keyof typeof IDS) => frames.filter(({ id }) => IDS[field].includes(id))
 
   const texts: (Uint8Array | undefined)[] = []
@@ -128,5 +128,7 @@ export async function readId3v2(file: ByteSource, tag: Id3Tag) {
   }
   const marks: Mark[] = chapters.map((each) => ({ ...each, title: textOf(each.title)[0] ?? '' }))
   const overdrive = await readOverdriveMarks(source, framesOf('custom').slice(0, MAX_CANDIDATES))
-  return { tags, marks: overdrive.length > marks.length ? overdrive : marks }
+  // Padding follows the frames; in a tag that claims too much, audio does.
+  const framesEnd = source === file ? end : tag.end
+  return { tags, marks: overdrive.length > marks.length ? overdrive : marks, framesEnd }
 }

@@ -4,10 +4,10 @@ import { findFrame, frameAt, frameIn, MAX_FRAME_BYTES, msOfFrame, type Frame } f
 import { readVbrHeader } from './vbrHeader'
 
 const WALK_BYTES = 1024 * 1024
-const PROBE_COUNT = 8
+const PROBE_COUNT = 16
 const PROBE_BYTES = 8192
-/** Below this, walking every frame is as quick as probing. */
-const SMALLEST_PROBED_BYTES = 128 * 1024
+/** Below this, walking every frame costs little more than probing. */
+const SMALLEST_PROBED_BYTES = 1024 * 1024
 /** Encoders differ by a frame or two on what their count includes. */
 const SPARE_FRAMES = 3
 
@@ -64,7 +64,7 @@ async function probe(source: ByteSource, { first }: Stream, at: number) {
 
 /**
  * The length of a constant-bitrate stream, from a few probes. Each must find the first frame's
- * bitrate, at the very byte where that bitrate puts a frame: one odd frame before it shifts that.
+ * bitrate, at the very byte where that bitrate puts a frame: odd frames before it mostly shift that.
  */
 export async function measureConstant(source: ByteSource, stream: Stream) {
   const { first, start, end } = stream
