@@ -1,0 +1,76 @@
+import type { StepCosts } from './costs'
+import { searchPairing, type FixedStarts, type Match } from './searchPairing'
+import { median } from './statistics'
+import { isRead, lengthOf, type TextUnits } from './textUnits'
+
+const ALPHABET_MS_PER_CHAR = 66
+const IDEOGRAPH_MS_PER_CHAR = 210
+/** Narrators are within this factor of the usual pace. */
+const PACE_RANGE = 1.5
+const ODD_PACE_COST = 3
+/** Paces this close give the same pairing. */
+const SAME_PACE = 0.05
+/** What a chapter costs when lengths are ignored: more when they look like real speech. */
+const BLIND_COST = 0.8
+const BLIND_COST_OF_SPEECH = 2.5
+
+/** Milliseconds for a character of ordinary narration. */
+export const speakingPaceOf = (language = '') =>
+  /^(zh|ja|ko)\b/i.test(language) ? IDEOGRAPH_MS_PER_CHAR : ALPHABET_MS_PER_CHAR
+
+const distance = (a: number, b: number) => Math.abs(Math.log(a / b))
+
+export const isSpeakingPace = (pace: number, usual: number) =>
+  distance(pace, usual) < Math.log(PACE_RANGE)
+
+interface Found {
+  cost: number
+  matches: Match[]
+  /** Absent when the lengths were of no help. */
+  msPerChar?: number
+}
+
+/** The pace is unknown, so this searches at each likely one, and once with no regard to lengths. */
+export function findBestPairing(
+  { units }: TextUnits,
+  costs: StepCosts,
+  paces: { whole: number; speaking: number },
+  fixed: FixedStarts,
+): Found {
+  const isWholeBook = isSpeakingPace(paces.whole, paces.speaking)
+  const blindCost = isWholeBook ? BLIND_COST_OF_SPEECH : BLIND_COST
+  const blind = searchPairing(units, costs, { blindCost }, fixed)
+  let best: Found = blind
+  const tried: number[] = []
+
+  function tryPace(msPerChar: number | undefined) {
+    if (!msPerChar || !Number.isFinite(msPerChar)) return
+    if (tried.some((pace) => distance(pace, msPerChar) < SAME_PACE)) return
+    const isOdd = !isSpeakingPace(msPerChar, paces.speaking)
+    if (isOdd && isWholeBook) return
+    tried.push(msPerChar)
+    const found = searchPairing(units, costs, { msPerChar }, fixed)
+    const cost = found.cost + (isOdd ? ODD_PACE_COST : 0)
+    if (cost < best.cost) best = { cost, matches: found.matches, msPerChar }
+  }
+
+  const paceOf = ({ matches }: Found) =>
+    median(
+      matches.map(({ firstChapter, endChapter, firstUnit, endUnit }) => {
+        const spokenMs = costs.durationsMs.slice(firstChapter, endChapter).reduce((a, b) => a + b)
+        return spokenMs / (units[endUnit - 1].end - units[firstUnit].start)
+      }),
+    )
+
+  tryPace(paces.whole)
+  const isClearFit = () => best.msPerChar !== undefined && best.cost < -best.matches.length / 2 - 10
+  if (!isClearFit()) {
+    tryPace(paceOf(blind))
+    const typical =
+      (median(costs.durationsMs) ?? 0) / (median(units.filter(isRead).map(lengthOf)) ?? 0)
+    for (const factor of [1, 0.85, 1.18, 0.72, 1.39]) tryPace(typical * factor)
+    for (const factor of [1, 0.87, 1.15]) tryPace(paces.speaking * factor)
+  }
+  if (best.msPerChar !== undefined) tryPace(paceOf(best))
+  return best
+}
