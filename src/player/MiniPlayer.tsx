@@ -1,6 +1,5 @@
 import { router } from 'expo-router'
 import { View } from 'react-native'
-import Animated, { useReducedMotion } from 'react-native-reanimated'
 import Svg, { Circle } from 'react-native-svg'
 import { formatClock } from '@/lib/format'
 import { routes } from '@/lib/routes'
@@ -8,13 +7,13 @@ import { useStore } from '@/lib/useStore'
 import { BookCover } from '@/library/BookCover'
 import type { Chapter } from '@/library/model'
 import { progressOf } from '@/library/progress'
-import { durationsMs } from '@/ui/motion'
 import { Text } from '@/ui/Text'
 import { themedStyles, useColors } from '@/ui/theme'
 import { COLUMN_DP, radius, space } from '@/ui/tokens'
 import { Touch } from '@/ui/Touch'
 import { BookBar } from './parts/BookBar'
 import { PlayButton } from './parts/PlayButton'
+import { Rising } from './parts/Rising'
 import { SkipButton } from './parts/SkipButton'
 import { usePlayer, useSeconds, useSpeed } from './parts/usePlayer'
 import { player } from './player'
@@ -22,29 +21,15 @@ import { player } from './player'
 const HEIGHT_DP = 60
 const COVER_DP = 40
 const RING = { size: 48, stroke: 2, radius: 23 }
-const FADE_IN = { from: { opacity: 0 } }
-const RISE = { from: { opacity: 0, transform: [{ translateY: HEIGHT_DP / 2 }] } }
 
 /** Nothing until a book is loaded. */
 export function MiniPlayer() {
   const styles = useStyles()
   const book = usePlayer('book')
   const chapter = useStore(player.state, (now) => now?.chapters[now.chapterIndex])
-  const still = useReducedMotion()
   if (!book || !chapter) return null
   return (
-    <Animated.View
-      role="region"
-      aria-label="Mini player"
-      style={[
-        styles.card,
-        {
-          animationName: still ? FADE_IN : RISE,
-          animationDuration: still ? durationsMs.quick : durationsMs.push,
-          animationTimingFunction: 'ease-out',
-        },
-      ]}
-    >
+    <Rising role="region" aria-label="Mini player" style={styles.card}>
       <BookBar durationMs={book.durationMs} />
       <View style={styles.row}>
         <Touch
@@ -67,7 +52,7 @@ export function MiniPlayer() {
         <PlayButton bookId={book.id} size={42} />
         <SkipButton direction={1} />
       </View>
-    </Animated.View>
+    </Rising>
   )
 }
 

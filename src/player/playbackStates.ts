@@ -8,7 +8,7 @@ const PlaceSchema = v.object({
 })
 export type Place = v.InferOutput<typeof PlaceSchema>
 
-export const PlaybackStateSchema = v.object({
+const PlaybackStateSchema = v.object({
   bookId: v.string(),
   positionMs: v.number(),
   speed: v.number(),

@@ -55,11 +55,22 @@ test('check 3: at speed 1.5 a 5-minute timer pauses at 5:00, and the speed outla
   await expect.poll(audio).toMatchObject({ ms: positionMs, paused: true, rate: 1.5 })
 })
 
-test('chapters, the scrubber, undo, recent places, keys and the skip setting move the audio', async ({
+test('a shake, chapters, the scrubber, undo, recent places, keys and the skip setting all work', async ({
   page,
 }) => {
   const { audio } = await importAndPlay(page, hourBook())
   const expectAt = (ms: number) => expect.poll(audio).toMatchObject({ ms, paused: true })
+  await button(page, 'Sleep timer').click()
+  await button(page, '15 min').click()
+  await sheetGone(page)
+  await expect(async () => {
+    await page.evaluate(() => {
+      const accelerationIncludingGravity = { x: 25, y: 0, z: 0 }
+      window.dispatchEvent(new DeviceMotionEvent('devicemotion', { accelerationIncludingGravity }))
+    })
+    expect(await button(page, /^Sleep timer, 19:/).count()).toBe(1)
+  }).toPass({ intervals: [100] })
+
   await page.keyboard.press('k')
   await button(page, 'Chapters').click()
   await page.getByRole('searchbox').fill('chapter 42')
