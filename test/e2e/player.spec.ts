@@ -112,7 +112,9 @@ test('files follow one another, sleep stops at a file’s end, and a missing fil
   page,
 }) => {
   const { audio, bookId } = await importAndPlay(page, buildMp3Folder('Parts', 4, { seconds: 2 }))
-  await button(page, 'Pause').click()
+  await expect(shown(page, 'The end').last()).toBeVisible()
+  await expect(button(page, 'Play')).toBeVisible()
+
   await button(page, 'Chapters').click()
   await button(page, /^01,/).click()
   await sheetGone(page)
@@ -123,15 +125,11 @@ test('files follow one another, sleep stops at a file’s end, and a missing fil
   await expect(button(page, 'Play')).toBeVisible()
   await expect.poll(audio).toMatchObject({ ms: 0, paused: true })
 
-  await button(page, 'Play').click()
-  await expect(shown(page, 'The end').last()).toBeVisible()
-  await expect(button(page, 'Play')).toBeVisible()
-
   await page.evaluate(async (id) => {
     const books = await (await navigator.storage.getDirectory()).getDirectoryHandle('books')
     await (await books.getDirectoryHandle(id)).removeEntry('audio', { recursive: true })
   }, bookId)
-  await button(page, 'Previous chapter').click()
+  await button(page, 'Next chapter').click()
   await button(page, 'Play').click()
   await expect(page.getByRole('alert')).toContainText('An audio file of this book is missing')
   await expect(page.getByRole('alert')).toContainText('03.mp3')
