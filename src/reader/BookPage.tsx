@@ -39,7 +39,7 @@ export const BookPage = memo(function BookPage({ reader }: { reader: Reader }) {
   const [life, setLife] = useState(0)
   return (
     <ReaderProvider key={life}>
-      <Page reader={reader} onGone={() => setLife(life + 1)} />
+      <Page reader={reader} onGone={() => reader.pageDied() && setLife(life + 1)} />
     </ReaderProvider>
   )
 })

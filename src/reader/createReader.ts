@@ -8,6 +8,9 @@ import * as messages from './messages'
 import type { ContentsRow, Place, Target } from './messages'
 import type { ReaderHandle } from './readerHandle'
 
+/** A page that is killed this often before it shows anything will not do better next time. */
+const MAX_BLANK_DEATHS = 3
+
 export interface ShownBook {
   contents: ContentsRow[]
   isRightToLeft: boolean
@@ -34,6 +37,7 @@ export function createReader({ bookId, openSource, savePlace, onFailure }: Optio
   const inTurn = createQueue()
   let post: ((envelope: Envelope) => void) | undefined
   let phase: 'loading' | 'ready' | 'opened' = 'loading'
+  let blankDeaths = 0
   let firstTarget: Target | undefined
   let source: Promise<ByteSource> | undefined
 
@@ -64,7 +68,10 @@ export function createReader({ bookId, openSource, savePlace, onFailure }: Optio
       if (bytes) channel.send(messages.giveBytes, { id, base64: toBase64(bytes) })
     }).catch(fail)
   })
-  channel.on(messages.bookShown, shown.set)
+  channel.on(messages.bookShown, (book) => {
+    blankDeaths = 0
+    shown.set(book)
+  })
   channel.on(messages.placeChanged, (next) => {
     place.set(next)
     savePlace(next)
@@ -101,6 +108,15 @@ export function createReader({ bookId, openSource, savePlace, onFailure }: Optio
         post = undefined
         phase = 'loading'
       }
+    },
+
+    /** The system has killed the page. True when a new one is worth starting. */
+    pageDied() {
+      if (++blankDeaths <= MAX_BLANK_DEATHS) return true
+      shown.set(
+        new Failure('The system keeps closing this book', 'Close other apps to free memory.'),
+      )
+      return false
     },
 
     /** Shows the book, once the page is there too. */

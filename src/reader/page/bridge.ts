@@ -23,7 +23,10 @@ export function connectToScreen(): Channel {
     channel.send(pageFailed, { message, detail })
   }
 
-  window.addEventListener('unhandledrejection', ({ reason }) => report(reason))
+  window.addEventListener('unhandledrejection', (event) => {
+    event.preventDefault()
+    report(event.reason)
+  })
   window.receiveFromScreen = (data) => {
     try {
       receive(data)

@@ -1,5 +1,5 @@
-import { openURL } from 'expo-linking'
 import { useState } from 'react'
+import { Linking } from 'react-native'
 import { inBackground } from '@/lib/failure'
 import { Button } from '@/ui/Button'
 import { confirm } from '@/ui/confirm'
@@ -12,7 +12,7 @@ import { useMessage } from './useMessage'
 
 async function openOnceConfirmed(address: string) {
   const question = { title: 'Open this link outside Margent?', detail: address, action: 'Open' }
-  if (await confirm(question)) await openURL(address)
+  if (await confirm(question)) await Linking.openURL(address)
 }
 
 /** What a tapped link does: a note opens in place, and a link to the outside asks first. */
