@@ -30,8 +30,8 @@ export type Reader = ReturnType<typeof createReader>
 export function createReader({ bookId, openSource, savePlace, onFailure }: Options) {
   const shown = createStore<ShownBook | Failure | undefined>(undefined)
   const place = createStore<Place | undefined>(undefined)
-  /** Where the text was before the last jump. */
-  const wayBack = createStore<Target | undefined>(undefined)
+  /** Where the text was before each jump, the latest last. */
+  const waysBack = createStore<readonly Target[]>([])
   const browsed = createSignal()
   const kept = new Map<string, Envelope>()
   const inTurn = createQueue()
@@ -98,7 +98,7 @@ export function createReader({ bookId, openSource, savePlace, onFailure }: Optio
     ...handle,
     shown,
     place,
-    wayBack,
+    waysBack,
     receive,
 
     /** Joins a new page. Returns the undo. */
@@ -133,13 +133,13 @@ export function createReader({ bookId, openSource, savePlace, onFailure }: Optio
 
     jump(target: Target) {
       const cfi = place.get()?.cfi
-      wayBack.set(cfi ? { cfi } : undefined)
+      if (cfi) waysBack.set([...waysBack.get(), { cfi }])
       goTo(target)
     },
 
     goBack() {
-      const target = wayBack.get()
-      wayBack.set(undefined)
+      const target = waysBack.get().at(-1)
+      waysBack.set(waysBack.get().slice(0, -1))
       if (target) goTo(target)
     },
 

@@ -25,7 +25,7 @@ async function firstTarget(reader: Reader, { bookId, epubPath, cfi }: Opening): 
   await readingPlaces.load()
   const saved = savedTarget(bookId, epubPath)
   if (cfi && isCfi(cfi)) {
-    reader.wayBack.set(saved)
+    if (saved) reader.waysBack.set([saved])
     return { passage: cfi }
   }
   return saved ?? { fraction: 0 }

@@ -49,7 +49,7 @@ export function connectBook({ epub, channel, element, layout, paint, ...page }: 
     onTap,
     onTurn(step, from) {
       if (step !== 0) browse(step > 0 ? 'onward' : 'back')
-      view.turn(step, from)
+      void view.turn(step, from)
     },
     onKey: { Escape: dismiss, Enter: chooseFirstSentence },
     isSelecting: passages.isSelecting,
@@ -123,7 +123,7 @@ export function connectBook({ epub, channel, element, layout, paint, ...page }: 
   channel.on(messages.turnPage, (step) => {
     page.onBrowse()
     passages.clear()
-    view.turn(step)
+    void view.turn(step)
   })
   channel.on(messages.askPosition, async (fraction) => {
     const { entryIndex } = await positions.positionOf(await positions.pointOf({ fraction }))

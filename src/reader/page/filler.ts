@@ -22,7 +22,7 @@ interface Options {
 export function createFiller({ strip, scroller, inTurn, geometry, add, keepingPlace }: Options) {
   /** Each has been reported once; reading goes on past it. */
   const unreadable = new Set<number>()
-  let isFilling = false
+  let filling: Promise<void> | undefined
 
   function nextAfter(frame: Frame, step: 1 | -1) {
     let index = strip.neighbourOf(frame.index, step)
@@ -34,9 +34,9 @@ export function createFiller({ strip, scroller, inTurn, geometry, add, keepingPl
     unreadable.add(index)
     const frame = await strip.open(index, side)
     unreadable.delete(index)
+    if (side === 'append') return add(frame)
     // What comes in behind moves the offset, which must wait for a fling or a glide to end.
-    while (side === 'prepend' && scroller.isMoving())
-      await new Promise((wake) => setTimeout(wake, 30))
+    while (scroller.isMoving()) await new Promise((wake) => setTimeout(wake, 30))
     keepingPlace(() => add(frame))
   }
 
@@ -63,11 +63,7 @@ export function createFiller({ strip, scroller, inTurn, geometry, add, keepingPl
       ? undefined
       : nearPicture(screen, isStill ? -BEHIND * screen : 0)
 
-    if (
-      next !== undefined &&
-      strip.spanOfFrame(last).end < AHEAD * screen &&
-      !scroller.isGliding()
-    ) {
+    if (next !== undefined && strip.spanOfFrame(last).end < AHEAD * screen) {
       await load(next, 'append')
     } else if (near) {
       const showPicture = await near.picture.load()
@@ -86,15 +82,14 @@ export function createFiller({ strip, scroller, inTurn, geometry, add, keepingPl
   }
 
   async function fillAll() {
-    isFilling = true
     try {
       // What is on screen is painted first.
       await new Promise((resolve) => setTimeout(resolve, 16))
       while (await inTurn(step)) await nextTask()
     } finally {
-      isFilling = false
+      filling = undefined
     }
   }
 
-  return () => void (isFilling || fillAll())
+  return () => (filling ??= fillAll())
 }

@@ -1,4 +1,4 @@
-import { parseCfi, type CfiPoint } from '@/epub/cfi'
+import { comparePoints, parseCfi, type CfiPoint } from '@/epub/cfi'
 import { clamp } from '@/lib/numbers'
 import { createQueue } from '@/lib/queue'
 import { createSignal } from '@/lib/store'
@@ -20,6 +20,8 @@ const TURN_MS = 220
 const FOLLOW_MS = 450
 /** Further than this many screens, a glide would be a blur. */
 const LONGEST_GLIDE = 2
+/** EPUB 2 has no way to state the direction of its pages. */
+const RIGHT_TO_LEFT_LANGUAGE = /^(ar|fa|he|ur|yi)\b/i
 
 /** The place that stays put when text moves, and how far down the screen it stands. */
 interface Anchor {
@@ -51,7 +53,9 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
     const isPaged = layout.flow === 'pages'
     return {
       axis: isPaged === isVertical ? 'y' : 'x',
-      isRightToLeft: isVertical || epub.direction === 'rtl',
+      isRightToLeft: epub.direction
+        ? epub.direction === 'rtl'
+        : RIGHT_TO_LEFT_LANGUAGE.test(epub.language ?? ''),
       isPaged,
       width: Math.max(1, document.documentElement.clientWidth),
       height: Math.max(1, document.documentElement.clientHeight),
@@ -70,16 +74,22 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
   function takeAnchor() {
     scroller.noticeUser()
     const point = hasMoved ? strip.firstPointShown() : undefined
+    if (point) anchorAt(point)
+  }
+
+  function anchorAt(point: CfiPoint) {
+    const span = strip.spanOfPoint(point)
+    if (!span) return
+    const isNew = !anchor || comparePoints(anchor.point, point) !== 0
     hasMoved = false
-    if (!point) return
-    anchor = { point, startPx: strip.spanOfPoint(point)?.start ?? 0 }
-    moved.emit(point)
+    anchor = { point, startPx: span.start }
+    if (isNew) moved.emit(point)
   }
 
   function returnToAnchor() {
     const span = anchor && strip.spanOfPoint(anchor.point)
     if (!anchor || !span) return
-    const target = offsetFor(span, Math.min(anchor.startPx, screen() / 2))
+    const target = offsetFor(span, anchor.startPx)
     if (Math.abs(target - scroller.offset()) >= 1) scroller.jumpTo(target)
     else scroller.accept()
   }
@@ -89,14 +99,16 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
     takeAnchor()
     change()
     returnToAnchor()
-    laidOut.emit()
+    // A listener may start a move of its own.
+    queueMicrotask(laidOut.emit)
   }
 
   function layOutAll() {
     const next = measureScreen()
     if (JSON.stringify(next) !== JSON.stringify(geometry)) {
-      if (anchor && next.isPaged !== geometry.isPaged) anchor.startPx = TOP_GAP_PX
+      const isNewFlow = next.isPaged !== geometry.isPaged
       scroller.setTrack((geometry = next))
+      if (anchor) anchor.startPx = isNewFlow ? TOP_GAP_PX : Math.min(anchor.startPx, screen() / 2)
     }
     for (const frame of strip.frames()) frame.measure(geometry)
   }
@@ -104,10 +116,13 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
   function add(frame: Frame) {
     strip.add(frame)
     // A cover or a title page runs across even in a vertical book, so the first vertical one decides.
-    if (frame.isVertical && !isVertical) {
+    if (frame.isVertical && !isVertical && epub.direction === 'rtl') {
       isVertical = true
-      layOutAll()
-    } else frame.measure(geometry)
+      keepingPlace(layOutAll)
+    } else {
+      frame.measure(geometry)
+      queueMicrotask(laidOut.emit)
+    }
   }
 
   const fill = createFiller({
@@ -119,21 +134,19 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
     geometry: () => geometry,
   })
 
-  function arrive() {
-    hasMoved = true
-    takeAnchor()
-    fill()
-  }
-
+  /** False when another move overtook it. */
   async function glideTo(target: number, durationMs: number) {
     const move = ++moves
+    hasMoved = true
     const isFar = Math.abs(target - scroller.offset()) > LONGEST_GLIDE * screen()
     // Vertical pages are stacked, and sliding up would belie a swipe sideways.
     if (isFar || (geometry.isPaged && isVertical)) scroller.jumpTo(target)
     else await scroller.glideTo(target, durationMs)
-    if (move !== moves) return
+    if (move !== moves) return false
+    hasMoved = true
     turningTo = undefined
-    arrive()
+    void fill()
+    return true
   }
 
   /** Puts a place at the top, or with `isPassage` a little way down. */
@@ -154,7 +167,7 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
       returnToAnchor()
       laidOut.emit()
       moved.emit(point)
-      fill()
+      void fill()
     })
   }
 
@@ -168,23 +181,28 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
     const isInPlace = geometry.isPaged
       ? first.start >= -2 && first.start < screen() - 2
       : first.start >= screen() * BAND.start && end <= screen() * BAND.end
-    if (isInPlace) return
+    if (isInPlace) return anchorAt(point)
     // A long sentence starts higher, so that more of it shows.
     const startPx = clamp(
       screen() * BAND.end - (end - first.start),
       screen() * BAND.start + 1,
       screen() * PASSAGE_AT,
     )
-    await glideTo(Math.max(0, offsetFor(first, startPx)), geometry.isPaged ? TURN_MS : FOLLOW_MS)
+    const target = Math.max(0, offsetFor(first, startPx))
+    if (await glideTo(target, geometry.isPaged ? TURN_MS : FOLLOW_MS)) anchorAt(point)
   }
 
   /** A page, or most of a screen. Quick turns add up. `from` is where a drag began. */
-  function turn(step: 1 | 0 | -1, from = turningTo ?? scroller.offset()) {
-    const target = geometry.isPaged
-      ? pageOf(from) + step * screen()
-      : from + step * screen() * SCROLL_STEP
-    turningTo = clamp(target, 0, scroller.maxOffset())
-    void glideTo(turningTo, TURN_MS)
+  async function turn(step: 1 | 0 | -1, from?: number) {
+    const stride = step * screen() * (geometry.isPaged ? 1 : SCROLL_STEP)
+    const target = () => {
+      const start = from ?? turningTo ?? scroller.offset()
+      return (geometry.isPaged ? pageOf(start) : start) + stride
+    }
+    // The next section may still be on its way.
+    if (from === undefined && target() > scroller.maxOffset()) await fill()
+    turningTo = clamp(target(), 0, scroller.maxOffset())
+    if (await glideTo(turningTo, TURN_MS)) takeAnchor()
   }
 
   async function reflow(change: () => void | Promise<void>) {
@@ -192,21 +210,27 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
     await change()
     await Promise.all(strip.frames().map((frame) => frame.loadFontsInUse()))
     keepingPlace(layOutAll)
-    fill()
+    void fill()
   }
 
   scroller.onUserScroll(() => {
+    // Dragging a selection's handle to the edge must not slide the page.
+    const isSelecting = strip
+      .frames()
+      .some(({ document }) => document.getSelection()?.isCollapsed === false)
+    if (geometry.isPaged && isSelecting) return returnToAnchor()
     moves++
     turningTo = undefined
     hasMoved = true
-    fill()
+    void fill()
   })
   scroller.onRest(() => {
-    // Dragging a selection's handle, or tabbing to a link, can leave the track between two pages.
+    // Tabbing to a link can leave the track between two pages.
     const offset = scroller.offset()
-    if (geometry.isPaged && !scroller.isGliding() && Math.abs(pageOf(offset) - offset) >= 1) turn(0)
+    if (geometry.isPaged && !scroller.isGliding() && Math.abs(pageOf(offset) - offset) >= 1)
+      void turn(0)
     else if (!scroller.isGliding()) takeAnchor()
-    fill()
+    void fill()
   })
   window.addEventListener('resize', () => {
     // A screen behind another has no size.

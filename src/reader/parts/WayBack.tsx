@@ -5,7 +5,7 @@ import type { Reader } from '../createReader'
 import { FloatingPill } from './FloatingPill'
 
 export function WayBack({ reader }: { reader: Reader }) {
-  if (!useStore(reader.wayBack)) return null
+  if (useStore(reader.waysBack).length === 0) return null
   return (
     <FloatingPill>
       <Button kind="plain" icon="undo" title="Back to where you were" onPress={reader.goBack} />
@@ -15,7 +15,7 @@ export function WayBack({ reader }: { reader: Reader }) {
         size={18}
         color="secondary"
         label="Stay here"
-        onPress={() => reader.wayBack.set(undefined)}
+        onPress={() => reader.waysBack.set([])}
       />
     </FloatingPill>
   )
