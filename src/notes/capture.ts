@@ -1,4 +1,6 @@
 import { router } from 'expo-router'
+import { markerAtTime } from '@/alignment/markers/findMarker'
+import { timeOfPassage } from '@/alignment/timeOfPassage'
 import { companions } from '@/companion/companions'
 import { inBackground } from '@/lib/failure'
 import { routes } from '@/lib/routes'
@@ -18,11 +20,18 @@ export function editNote(note: Note) {
   router.push(routes.noteEditor)
 }
 
+/** A note can be taken without the part of its anchor that could not be worked out. */
+async function ifKnown<T>(finding: Promise<T>) {
+  inBackground(finding)
+  return finding.catch(() => undefined)
+}
+
 async function capture(anchor: Anchor) {
   const { bookId, cfi } = anchor
   const now = new Date().toISOString()
   await companions.load()
-  const { audioMs } = anchor
+  const audioMs =
+    anchor.audioMs ?? (cfi ? (await ifKnown(timeOfPassage(bookId, cfi)))?.ms : undefined)
   const epubPath = cfi && companions.get(bookId)?.epubPath
   editNote({ ...anchor, audioMs, epubPath, id: newId(), body: '', createdAt: now, updatedAt: now })
 }
@@ -31,7 +40,8 @@ async function capture(anchor: Anchor) {
 export const startNote = (anchor: Anchor) => inBackground(capture(anchor))
 
 export async function noteThisMoment(bookId: string, audioMs: number) {
-  startNote({ bookId, audioMs: Math.round(audioMs) })
+  const marker = await ifKnown(markerAtTime(bookId, audioMs))
+  startNote({ bookId, audioMs: Math.round(audioMs), quote: marker?.text, cfi: marker?.cfi })
 }
 
 /** Opens the Player at the note's time. The player keeps the place that it leaves. */
