@@ -116,6 +116,12 @@ function run(part: Part, usual: UsualText, blockPx: number): Declarations {
   ]
 }
 
+/** Passes restored emphasis down to text that the publisher set no differently. */
+const likeParent = ({ style, parent }: Part): Declarations => [
+  style.fontWeight === parent?.style.fontWeight && 'font-weight:inherit',
+  style.fontStyle === parent?.style.fontStyle && 'font-style:inherit',
+]
+
 /** Emphasis that a reset removed, or that only a colour or a font showed. */
 function emphasis(part: Part): Declarations {
   const { element, style, parent } = part
@@ -157,7 +163,7 @@ export function correctionsFor(parts: Part[]): string[][] {
     const isBlock = part.element === part.block.element
     if (isBlock) blockSizes.set(part.block, blockSizePx(part) || usual.sizePx)
     return [
-      ...(isBlock ? box(part) : []),
+      ...(isBlock ? box(part) : likeParent(part)),
       ...(isBlock && part.block.length > 0 ? textBlock(part, usual) : []),
       ...(part.ownLength > 0 ? run(part, usual, blockSizes.get(part.block) ?? usual.sizePx) : []),
       ...emphasis(part),
