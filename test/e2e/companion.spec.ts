@@ -1,14 +1,8 @@
-import { readFileSync, writeFileSync } from 'node:fs'
+import { readFileSync } from 'node:fs'
 import { buildAudio, buildCover } from '../fixtures/audio'
-import { buildEpub, type EpubSpec } from '../fixtures/epub'
 import { button, expect, expectAccessible, shown, test } from './app'
 import { importBook, pickWith } from './importBook'
-
-function epubFile(name: string, spec: EpubSpec) {
-  const path = test.info().outputPath(name)
-  writeFileSync(path, buildEpub(spec))
-  return path
-}
+import { epubFile } from './readerPage'
 
 test('an EPUB is attached, outlasts a protected one, and is replaced and removed', async ({
   page,
@@ -18,18 +12,18 @@ test('an EPUB is attached, outlasts a protected one, and is replaced and removed
   await expect(card).toContainText('None')
 
   const cover = readFileSync(buildCover('cover.png'))
-  await pickWith(page, 'Attach EPUB', epubFile('first.epub', { title: 'First <b>text</b>', cover }))
+  await pickWith(page, 'Attach EPUB', epubFile({ title: 'First <b>text</b>', cover }))
   await expect(card).toContainText('Attached')
   await expect(page.locator('img[src^="blob:"]:visible').first()).toBeVisible()
 
-  const locked = epubFile('locked.epub', { entries: { 'rights.xml': '<kdrm/>' } })
+  const locked = epubFile({ entries: { 'rights.xml': '<kdrm/>' } })
   await pickWith(page, 'Replace EPUB', locked)
   await expect(card.getByRole('alert')).toContainText('This EPUB is protected by DRM')
   await expectAccessible(page)
   await page.reload()
   await expect(card).toContainText('First <b>text</b>')
 
-  await pickWith(page, 'Replace EPUB', epubFile('second.epub', { title: 'Second text' }))
+  await pickWith(page, 'Replace EPUB', epubFile({ title: 'Second text' }))
   await expect(card).toContainText('Second text')
 
   await button(page, 'Remove EPUB').click()
