@@ -37,6 +37,8 @@ export function installDisplay(page: ReaderPage): void {
   const styled = new WeakMap<Document, Styled>()
   let look: Look = { prefs: DEFAULT_PREFS, colors: readerColors(DEFAULT_PREFS, false) }
   let faces: FontFace[] = []
+  // People go back and forth to compare fonts, and a face is slow to parse.
+  const loadedFaces = new Map<string, FontFace[]>()
   let fontChange = Promise.resolve()
 
   function apply({ document }: Section) {
@@ -63,10 +65,11 @@ export function installDisplay(page: ReaderPage): void {
 
   async function changeFont(font: PageFont | null) {
     try {
-      faces = font ? await loadFaces(font) : []
+      faces = font ? (loadedFaces.get(font.family) ?? (await loadFaces(font))) : []
     } catch (error) {
       return page.send(fontRefused, String(error))
     }
+    if (font) loadedFaces.set(font.family, faces)
     look = { ...look, font: font ? { family: font.family, fallback: font.fallback } : undefined }
     await restyle()
   }
