@@ -1,5 +1,5 @@
 import { openBuilt } from '@test/fixtures/epub'
-import { cfiAtOffset, offsetOfCfi, readOutline } from './outline'
+import { offsetOfCfi, readOutline } from './outline'
 
 const book = () =>
   openBuilt({
@@ -26,11 +26,10 @@ test('the outline measures each section and places each contents entry', async (
   })
 })
 
-test('an offset leads to a CFI and back, and one outside the book stops at its edge', async () => {
+test('a CFI gives its offset in the whole book, unless its section is missing', async () => {
   const epub = await book()
   const outline = await readOutline(epub)
-  const roundTrip = async (offset: number) =>
-    offsetOfCfi(epub, outline, await cfiAtOffset(epub, outline, offset))
-  expect(await Promise.all([-5, 3, 8, 14, 99].map(roundTrip))).toEqual([0, 3, 8, 14, 16])
+  expect(await offsetOfCfi(epub, outline, 'epubcfi(/6/4!/4/6/1:1)')).toBe(8)
+  expect(await offsetOfCfi(epub, outline, 'epubcfi(/6/6!/4/2/1:2)')).toBe(16)
   expect(await offsetOfCfi(epub, outline, 'epubcfi(/6/40!/4)')).toBeUndefined()
 })

@@ -1,4 +1,3 @@
-import { lastIndexWhere } from '@/lib/numbers'
 import { createPacer } from '@/lib/pacer'
 import { formatCfi, parseCfi } from './cfi'
 import { flattenContents, type ContentsEntry } from './contents'
@@ -64,12 +63,6 @@ export async function readOutline(epub: Epub): Promise<Outline> {
     start += length
   }
   return { length: start, sections, entries }
-}
-
-export async function cfiAtOffset(epub: Epub, { sections, length }: Outline, offset: number) {
-  const within = Math.max(0, Math.min(Math.round(offset), length - 1))
-  const spineIndex = lastIndexWhere(sections.length, (index) => sections[index].start <= within)
-  return cfiAt(await readSectionText(epub, spineIndex), within - sections[spineIndex].start)
 }
 
 /** Undefined for a CFI that names no section of this book. */
