@@ -3,6 +3,7 @@ import { join } from 'node:path'
 import type { Frame, Page } from '@playwright/test'
 import { buildAudio, cachedFolder } from '../fixtures/audio'
 import { buildEpub, type EpubSpec } from '../fixtures/epub'
+import { wordsOnScreen } from '../support/wordsOnScreen'
 import { importBook } from './importBook'
 
 export function epubFile(spec: EpubSpec): string {
@@ -36,32 +37,7 @@ export const section = (page: Page, number: number) =>
 
 /** The words that are drawn on screen, in reading order. */
 export async function textOnScreen(page: Page): Promise<string> {
-  return (await bookFrame(page)).evaluate(() => {
-    const words = []
-    for (const frame of document.querySelectorAll('iframe')) {
-      const slot = frame.parentElement.getBoundingClientRect()
-      if (slot.width * slot.height === 0) continue
-      const { left, top } = frame.getBoundingClientRect()
-      const inner = frame.contentDocument
-      const range = inner.createRange()
-      const isShown = (rect, x = rect.width / 2, y = rect.height / 2) =>
-        left + rect.left + x > 0 &&
-        left + rect.right - x < innerWidth &&
-        top + rect.top + y > 0 &&
-        top + rect.bottom - y < innerHeight
-      const walker = inner.createTreeWalker(inner.body, NodeFilter.SHOW_TEXT)
-      for (let node = walker.nextNode(); node; node = walker.nextNode()) {
-        range.selectNodeContents(node)
-        if (![...range.getClientRects()].some((rect) => isShown(rect))) continue
-        for (const { 0: word, index } of node.nodeValue.matchAll(/\S+/g)) {
-          range.setStart(node, index)
-          range.setEnd(node, index + word.length)
-          if ([...range.getClientRects()].some((rect) => isShown(rect))) words.push(word)
-        }
-      }
-    }
-    return words.join(' ')
-  })
+  return (await bookFrame(page)).evaluate(wordsOnScreen)
 }
 
 /** The text of each range under a highlight's name, such as `spoken` or `noted`. */

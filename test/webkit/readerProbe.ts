@@ -1,0 +1,141 @@
+// Runs in the browser under test. It stands where the Reader screen does, around the real page.
+import epubjs from '@epubjs-react-native/core/lib/module/epubjs'
+import { bytesSource } from '@/lib/bytes'
+import type { Message } from '@/reader/channel'
+import { createReader } from '@/reader/createReader'
+import { setFont, setStyle } from '@/reader/display/messages'
+import { DEFAULT_PREFS, type ReaderPrefs } from '@/reader/display/prefs'
+import * as messages from '@/reader/messages'
+import pageScript from '@/reader/page/reader.page.generated'
+import { pageHtml } from '@/reader/pageHtml'
+import { wordsOnScreen } from '../support/wordsOnScreen'
+
+const WAIT_LIMIT_MS = 20_000
+
+async function until<T>(what: string, read: () => T): Promise<T> {
+  for (const end = Date.now() + WAIT_LIMIT_MS; Date.now() < end;) {
+    const value = read()
+    if (value) return value
+    await new Promise((wake) => setTimeout(wake, 20))
+  }
+  throw new Error(`Never happened: ${what}`)
+}
+
+async function open(prefs: Partial<ReaderPrefs> = {}) {
+  const bytes = new Uint8Array(await (await fetch('/book.epub')).arrayBuffer())
+  const failures: string[] = []
+  const reader = createReader({
+    bookId: 'book',
+    openSource: async () => bytesSource(bytes),
+    savePlace() {},
+    onFailure: ({ message, detail }) => failures.push(`${message} ${detail ?? ''}`.trim()),
+  })
+  const frame = Object.assign(document.createElement('iframe'), { width: 390, height: 600 })
+  frame.srcdoc = pageHtml([epubjs, pageScript], 'probe')
+  document.body.replaceChildren(frame)
+  const view = frame.contentWindow
+  window.onmessage = ({ data }) => reader.receive(JSON.parse(data))
+  reader.connect((envelope) => view.receiveFromScreen(envelope))
+
+  function style(change: Partial<ReaderPrefs>) {
+    const all = { ...DEFAULT_PREFS, ...Object.assign(prefs, change) }
+    reader.keep(setStyle, { prefs: all, systemIsDark: false })
+    reader.keep(messages.setLayout, { ...all, pageColor: '#f1e6d1' })
+  }
+  style({})
+  reader.keep(setFont, null)
+  reader.open({ fraction: 0 })
+  const shown = await until('the book shows', reader.shown.get)
+  if (shown instanceof Error) throw new Error(`${shown.message} ${shown.detail}`)
+
+  /** The words on screen, once they have held still for a few frames. */
+  async function words() {
+    let [last, stillFor] = ['', 0]
+    await until('the text rests', () => {
+      const now = wordsOnScreen(view)
+      stillFor = now === last ? stillFor + 1 : 0
+      last = now
+      return stillFor > 8
+    })
+    return last.split(' ').filter(Boolean)
+  }
+
+  async function after<T>(message: Message<T>, act: () => void) {
+    let heard: { payload: T }
+    const stop = reader.on(message, (payload) => (heard = { payload }))
+    act()
+    await until(message.type, () => heard)
+    stop()
+    return heard.payload
+  }
+
+  const sections = () => [...view.document.querySelectorAll('iframe')].map((f) => f.contentDocument)
+  return { reader, frame, failures, style, words, after, sections }
+}
+
+const probe = {
+  /** Every word of every page, up to the one that holds `lastWord`. */
+  async turnThrough(lastWord: string) {
+    const { reader, words, after } = await open({ flow: 'pages' })
+    const seen = await words()
+    for (let turns = 0; turns < 30 && !seen.includes(lastWord); turns++) {
+      await after(messages.placeChanged, () => reader.turn(1))
+      seen.push(...(await words()))
+    }
+    return seen
+  },
+
+  /** The changes after which the word that was at the top is no longer on screen. */
+  async changesThatLoseThePlace() {
+    const { reader, frame, style, words, after, sections } = await open()
+    await after(messages.placeChanged, () => reader.jump({ fraction: 0.3 }))
+    await words()
+    await after(messages.placeChanged, () => reader.turn(1))
+    await words()
+    const { cfi } = reader.place.get()
+    reader.keep(messages.markNoted, [cfi.replace(/(\/\d+):(\d+)\)$/, ',$1:$2,$1:9999)')])
+    const marks = () =>
+      sections().flatMap((s) => [...(s.defaultView.CSS.highlights.get('noted') ?? [])])
+    const [word] = /w\d+/.exec(String(await until('the mark shows', () => marks()[0])))
+    const changes = {
+      larger: () => style({ sizePt: 32 }),
+      pages: () => style({ flow: 'pages' }),
+      rotated: () => Object.assign(frame, { width: 700, height: 340 }),
+      smaller: () => style({ sizePt: 12, marginPercent: 12 }),
+      scrolling: () => style({ flow: 'scroll' }),
+    }
+    const lost = []
+    for (const [name, change] of Object.entries(changes)) {
+      change()
+      if (!(await words()).includes(word) || reader.place.get().cfi !== cfi) lost.push(name)
+    }
+    return lost
+  },
+
+  async touchHostileBook() {
+    const { after, sections, words } = await open()
+    const [inner] = sections()
+    const links = [...inner.querySelectorAll('a')]
+    const outside = await after(messages.outsideLinkTapped, () => links.forEach((a) => a.click()))
+    const select = () => inner.getSelection().selectAllChildren(inner.querySelector('h1'))
+    const { text } = await after(messages.passageChosen, select)
+    await words()
+    return { outside, selected: text, ran: localStorage.getItem('ran') }
+  },
+
+  async lookInto(flow: ReaderPrefs['flow']) {
+    const { reader, after, words, failures, sections } = await open({ flow })
+    await after(messages.placeChanged, () => reader.jump({ fraction: 0.45 }))
+    const wordCount = (await words()).length
+    const faces = sections().flatMap((inner) => [...inner.fonts])
+    const statuses = [...new Set(faces.map(({ status }) => status))]
+    return {
+      failures,
+      wordCount,
+      hasLoadedFont: statuses.includes('loaded'),
+      hasBrokenFont: statuses.includes('error'),
+    }
+  },
+}
+
+Object.assign(window, { probe })
