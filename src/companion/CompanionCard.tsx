@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import { View } from 'react-native'
 import { routes } from '@/lib/routes'
 import type { Book } from '@/library/model'
+import { ReadAlongStatus } from '@/readalong/ReadAlongStatus'
 import { useCollection } from '@/storage/useCollection'
 import { Button } from '@/ui/Button'
 import { Card } from '@/ui/Card'
@@ -54,6 +55,7 @@ export function CompanionCard({ book }: { book: Book }) {
           Add this book’s EPUB to read along with the narrator.
         </Text>
       )}
+      <ReadAlongStatus book={book} />
       {action.failure && (
         <Notice message={action.failure.message} detail={action.failure.detail}>
           {companion && <Text variant="detail">The EPUB that was attached is still here.</Text>}

@@ -3,15 +3,13 @@ import { StyleSheet, View } from 'react-native'
 import { AlignmentProgress } from '@/alignment/device/AlignmentProgress'
 import { inBackground } from '@/lib/failure'
 import { routes } from '@/lib/routes'
-import { useStore } from '@/lib/useStore'
-import type { ReaderHandle } from '@/reader/readerHandle'
 import { Icon } from '@/ui/Icon'
 import { IconButton } from '@/ui/IconButton'
 import { Text } from '@/ui/Text'
 import { space, TARGET_DP } from '@/ui/tokens'
 import { Touch } from '@/ui/Touch'
 import { stepSentence } from './playFrom'
-import { isExact } from './useNarration'
+import type { Narration } from './useNarration'
 
 const STEPS = [
   { step: -1, icon: 'keyboard-double-arrow-left', label: 'Previous sentence' },
@@ -20,12 +18,12 @@ const STEPS = [
 ] as const
 
 /** Steps by sentence where there are markers, and says that the place is a guess where not. */
-export function SentenceControls({ reader: { bookId } }: { reader: ReaderHandle }) {
-  const exact = useStore(isExact)
+export function SentenceControls({ narration }: { narration: Narration }) {
+  const { bookId, isExact } = narration
   return (
-    <View>
+    <View style={styles.controls}>
       <AlignmentProgress bookId={bookId} compact />
-      {exact === false ? (
+      {isExact === false ? (
         <Touch onPress={() => router.push(routes.pairing(bookId))} style={styles.row}>
           <Text variant="detail" color="secondary" fitted style={styles.words}>
             Approximate place, by chapter
@@ -39,7 +37,7 @@ export function SentenceControls({ reader: { bookId } }: { reader: ReaderHandle 
               key={step}
               bare
               {...button}
-              disabled={!exact}
+              disabled={!isExact}
               onPress={() => inBackground(stepSentence(bookId, step))}
             />
           ))}
@@ -50,6 +48,7 @@ export function SentenceControls({ reader: { bookId } }: { reader: ReaderHandle 
 }
 
 const styles = StyleSheet.create({
+  controls: { paddingHorizontal: space.lg },
   row: {
     minHeight: TARGET_DP,
     flexDirection: 'row',

@@ -4,7 +4,7 @@ import { markersChanged } from '@/alignment/markers/markerStore'
 import { corrections } from '@/alignment/pairing/corrections'
 import { estimatePlace } from '@/alignment/pairing/estimate'
 import { asFailure, unattendedFailures } from '@/lib/failure'
-import { createStore, type Unsubscribe } from '@/lib/store'
+import type { Unsubscribe } from '@/lib/store'
 import { useStore } from '@/lib/useStore'
 import { playbackStates } from '@/player/playbackStates'
 import { player } from '@/player/player'
@@ -15,12 +15,18 @@ import { setMode, startedInView } from './messages'
 import { isLoaded, listeningMs } from './narrationCfi'
 import { rejoined } from './playFrom'
 
-/** Whether the open Reader follows markers (true) or an estimate (false). */
-export const isExact = createStore<boolean | undefined>(undefined)
+export interface Narration {
+  bookId: string
+  /** Whether there are markers here, and not only an estimate. Undefined until that is known. */
+  isExact?: boolean
+  /** The user has moved away from narration that they were following or can hear. */
+  isSuspended: boolean
+  resume(): void
+}
 
 const together = (stops: Unsubscribe[]) => () => stops.forEach((stop) => stop())
 
-function feed(reader: ReaderHandle) {
+function feed(reader: ReaderHandle, onExactness: (isExact: boolean) => void) {
   const { bookId } = reader
   return feedNarration(reader, {
     readClock() {
@@ -43,14 +49,17 @@ function feed(reader: ReaderHandle) {
       ]),
     markersNear: (ms, before, after) => markersNear(bookId, ms, before, after),
     estimatePlace: (ms) => estimatePlace(bookId, ms),
-    onExactness: isExact.set,
+    onExactness,
     onFailure: (error) =>
       unattendedFailures.emit(asFailure(error, 'Could not follow the narration')),
   })
 }
 
 /** Runs read-along in a Reader. Moving the text by hand suspends following until `resume`. */
-export function useNarration(reader: ReaderHandle, followsAtFirst: boolean) {
+export function useNarration(reader: ReaderHandle, followsAtFirst: boolean): Narration {
+  const { bookId } = reader
+  const [isExact, setIsExact] = useState<boolean>()
+  const isPlaying = useStore(player.state, (now) => now?.book.id === bookId && now.playing)
   const [following, setFollowing] = useState(followsAtFirst)
   const markWords = useStore(readerPrefs, (prefs) => prefs.markWords)
   const focus = useStore(readerPrefs, (prefs) => prefs.focus)
@@ -64,11 +73,10 @@ export function useNarration(reader: ReaderHandle, followsAtFirst: boolean) {
   useEffect(
     () =>
       together([
-        feed(reader),
+        feed(reader, setIsExact),
         reader.onBrowse(() => setFollowing(false)),
         reader.on(startedInView, resume),
         rejoined.subscribe(resume),
-        () => isExact.set(undefined),
       ]),
     [reader, resume],
   )
@@ -77,5 +85,7 @@ export function useNarration(reader: ReaderHandle, followsAtFirst: boolean) {
     [reader, following, markWords, focus, resumptions],
   )
 
-  return { following, resume }
+  // Someone who came only to read is not asked back to audio that stands still.
+  const isSuspended = !following && (followsAtFirst || resumptions > 0 || isPlaying)
+  return { bookId, isExact, isSuspended, resume }
 }

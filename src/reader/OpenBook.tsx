@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Failure } from '@/lib/failure'
 import { useStore } from '@/lib/useStore'
 import { player } from '@/player/player'
+import { useNarration } from '@/readalong/useNarration'
 import { Button } from '@/ui/Button'
 import { EmptyState } from '@/ui/EmptyState'
 import { Skeleton } from '@/ui/Skeleton'
@@ -38,6 +39,7 @@ export function OpenBook({
   ...opening
 }: Opening & { title: string; onRetry(): void }) {
   const reader = useOpenBook(opening)
+  const narration = useNarration(reader, opening.follow)
   const shown = useStore(reader.shown)
   const book = shown instanceof Failure ? undefined : shown
   const colors = useBarColors()
@@ -85,7 +87,9 @@ export function OpenBook({
             </View>
           )}
         </View>
-        {book && <Controls reader={reader} book={book} visible={bars.visible} />}
+        {book && (
+          <Controls reader={reader} book={book} narration={narration} visible={bars.visible} />
+        )}
       </ColorsContext>
       <Links reader={reader} />
       <DisplaySheet {...sheetProps('display')} />

@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { CompanionCard } from '@/companion/CompanionCard'
 import { companions } from '@/companion/companions'
 import { withRouteBook } from '@/library/withRouteBook'
+import { BesidePlayer } from '@/readalong/BesidePlayer'
 import { useCollection } from '@/storage/useCollection'
 import { Screen } from '@/ui/Screen'
 import { OpenBook } from './OpenBook'
@@ -20,14 +21,16 @@ export const ReaderScreen = withRouteBook(function Reader({ book }) {
     )
   }
   return (
-    <OpenBook
-      key={`${epubPath} ${attempt}`}
-      bookId={book.id}
-      title={book.title}
-      epubPath={epubPath}
-      cfi={cfi}
-      follow={follow === '1'}
-      onRetry={() => setAttempt(attempt + 1)}
-    />
+    <BesidePlayer bookId={book.id}>
+      <OpenBook
+        key={`${epubPath} ${attempt}`}
+        bookId={book.id}
+        title={book.title}
+        epubPath={epubPath}
+        cfi={cfi}
+        follow={follow === '1'}
+        onRetry={() => setAttempt(attempt + 1)}
+      />
+    </BesidePlayer>
   )
 })

@@ -5,6 +5,7 @@ import { useLoad } from '@/lib/useLoad'
 import { useStore } from '@/lib/useStore'
 import { useNotedPassages } from '@/notes/useNotedPassages'
 import { files } from '@/platform/files'
+import { narrationCfi } from '@/readalong/narrationCfi'
 import { createReader, type Reader } from './createReader'
 import { readerPrefs } from './display/readerPrefs'
 import { useReaderColors } from './display/useReaderColors'
@@ -21,14 +22,15 @@ export interface Opening {
   follow: boolean
 }
 
-async function firstTarget(reader: Reader, { bookId, epubPath, cfi }: Opening): Promise<Target> {
+async function firstTarget(reader: Reader, opening: Opening): Promise<Target> {
+  const { bookId, epubPath, cfi, follow } = opening
   await readingPlaces.load()
   const saved = savedTarget(bookId, epubPath)
   if (cfi && isCfi(cfi)) {
     if (saved) reader.waysBack.set([saved])
     return { passage: cfi }
   }
-  return saved ?? { fraction: 0 }
+  return saved && !follow ? saved : { cfi: await narrationCfi(bookId) }
 }
 
 /** Opens the book, and keeps its page up with the settings and the notes. */

@@ -1,4 +1,5 @@
 import { useEffect } from 'react'
+import { startReadAlong } from '@/alignment/sources/startReadAlong'
 import { epubAttached, tidyCompanions } from '@/companion/attach'
 import { tidyIncoming } from '@/companion/attachDownload'
 import { inBackground } from '@/lib/failure'
@@ -15,6 +16,7 @@ function start() {
   inBackground(tidying, 'Could not clear up an interrupted change')
   const link = openWatchLink()
   const stops = [
+    startReadAlong(),
     link && serveWatch({ link, player, prefs: playbackPrefs, now: () => Date.now() }),
     epubAttached.subscribe(({ bookId }) => inBackground(anchorNotes(bookId))),
   ]

@@ -1,5 +1,6 @@
 import { openEpub } from '@/epub/openEpub'
 import { createSignal } from '@/lib/store'
+import { installReadAlong } from '@/readalong/page/installReadAlong'
 import { installDisplay } from '../display/page/installDisplay'
 import { markNoted, openBook, pageReady, setLayout, type Layout } from '../messages'
 import { connectToScreen } from './bridge'
@@ -53,6 +54,7 @@ const page: ReaderPage = {
 
 laidOut.subscribe(marks.redraw)
 installDisplay(page)
+installReadAlong(page)
 
 channel.on(markNoted, (cfis) => marks.paint('noted', cfis))
 channel.on(setLayout, (next) => {

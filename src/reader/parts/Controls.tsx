@@ -2,6 +2,10 @@ import { useState } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { CompactTransport } from '@/player/CompactTransport'
+import { BackToNarration } from '@/readalong/BackToNarration'
+import { useIsBesidePlayer } from '@/readalong/BesidePlayer'
+import { SentenceControls } from '@/readalong/SentenceControls'
+import type { Narration } from '@/readalong/useNarration'
 import { themedStyles } from '@/ui/theme'
 import { COLUMN_DP, space, TARGET_DP } from '@/ui/tokens'
 import type { Reader, ShownBook } from '../createReader'
@@ -15,15 +19,17 @@ import { WayBack } from './WayBack'
 interface Props {
   reader: Reader
   book: ShownBook
+  narration: Narration
   visible: boolean
 }
 
 /** All that lies over the text: the bottom bar, and the pills above it. */
-export function Controls({ reader, book, visible }: Props) {
+export function Controls({ reader, book, narration, visible }: Props) {
   const styles = useStyles()
   const { top, bottom } = useSafeAreaInsets()
   const [passage, setPassage] = useState<(Passage & { isLow: boolean }) | null>(null)
   useMessage(reader, passageChosen, setPassage)
+  const isBesidePlayer = useIsBesidePlayer(reader.bookId)
   const passageBar = passage && <PassageBar reader={reader} passage={passage} />
   return (
     <View style={[styles.layer, { top: top + TARGET_DP }]}>
@@ -31,6 +37,7 @@ export function Controls({ reader, book, visible }: Props) {
       <View style={styles.passing}>
         <View style={styles.pills}>
           {passage ? !passage.isLow && passageBar : visible && <WayBack reader={reader} />}
+          {!passage && <BackToNarration narration={narration} />}
         </View>
         <View
           style={[
@@ -41,7 +48,8 @@ export function Controls({ reader, book, visible }: Props) {
         >
           <View style={styles.column}>
             <PositionBar reader={reader} book={book} visible={visible} />
-            {visible && <CompactTransport bookId={reader.bookId} />}
+            {visible && <SentenceControls narration={narration} />}
+            {visible && !isBesidePlayer && <CompactTransport bookId={reader.bookId} />}
           </View>
         </View>
       </View>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native'
 import { startCard } from '@/flashcards/capture'
 import { inBackground } from '@/lib/failure'
 import { startNote } from '@/notes/capture'
+import { usePassageActions } from '@/readalong/usePassageActions'
 import { Icon } from '@/ui/Icon'
 import { Text } from '@/ui/Text'
 import { showToast } from '@/ui/toast'
@@ -32,7 +33,7 @@ const studyActions = (bookId: string): PassageAction[] => [
 ]
 
 export function PassageBar({ reader, passage }: { reader: Reader; passage: Passage }) {
-  const actions = studyActions(reader.bookId)
+  const actions = [...usePassageActions(reader.bookId), ...studyActions(reader.bookId)]
   return (
     <FloatingPill role="toolbar" aria-label="Passage" style={styles.bar}>
       {actions.map(({ label, icon, run }) => (

@@ -2,7 +2,10 @@ import { FlashList } from '@shopify/flash-list'
 import { useEffect, useState } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { inBackground } from '@/lib/failure'
 import { formatCount, formatPercent } from '@/lib/format'
+import { playFrom } from '@/readalong/playFrom'
+import { IconButton } from '@/ui/IconButton'
 import { SearchField } from '@/ui/SearchField'
 import { Sheet } from '@/ui/Sheet'
 import { Text } from '@/ui/Text'
@@ -93,6 +96,14 @@ export function SearchSheet({ reader, contents, open, onClose }: Props) {
                 {after}
               </Text>
             </Touch>
+            <IconButton
+              icon="play-arrow"
+              label={`Play from ${match}${after}`}
+              onPress={() => {
+                onClose()
+                inBackground(playFrom(reader.bookId, cfi))
+              }}
+            />
           </View>
         )}
       />
