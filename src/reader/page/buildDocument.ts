@@ -1,4 +1,4 @@
-import type { MarkupElement } from '@/epub/markup'
+import { prefixedAttribute, type MarkupElement } from '@/epub/markup'
 
 const HTML = 'http://www.w3.org/1999/xhtml'
 const NAMESPACES = new Map([
@@ -44,7 +44,8 @@ function noteHeadItem({ name, attributes, children }: MarkupElement, found: Refe
   } else if (name === 'meta' && attributes.name === 'viewport') found.viewport = content
 }
 
-function copyAttributes({ attributes }: MarkupElement, element: Element, found: References) {
+function copyAttributes(markup: MarkupElement, element: Element, found: References) {
+  const { attributes } = markup
   for (const [name, value = ''] of Object.entries(attributes)) {
     const [prefix, local] = name.includes(':') ? name.split(':') : [undefined, name]
     if (!PLAIN_NAME.test(local) || /^on/i.test(local)) continue
@@ -57,7 +58,7 @@ function copyAttributes({ attributes }: MarkupElement, element: Element, found: 
   if (attributes['xml:lang']) element.setAttribute('lang', attributes['xml:lang'])
   if (attributes.style) found.inlineStyles.push({ element, css: attributes.style })
 
-  const link = attributes.src ?? attributes.href ?? attributes['xlink:href']
+  const link = attributes.src ?? attributes.href ?? prefixedAttribute(markup, 'href')
   if (link === undefined) return
   if (element.localName === 'img' || element.localName === 'image') {
     found.pictures.push({ element, link })

@@ -12,7 +12,7 @@ export interface EmbeddedFont {
 
 // Each pattern stops at the next place where it could start again, so that none is quadratic.
 const COMMENT = /\/\*[^]*?(?:\*\/|$)/g
-const IMPORT = /@import\s*(?:url\(\s*)?["']?([^"'();@]+)["']?\)?([^;{}@]*);?/gi
+const IMPORT = /@import\s{0,64}(?:url\(\s{0,64})?["']?([^"'();@]+)["']?\s{0,64}\)?([^;{}@]*);?/gi
 const FONT_FACE = /@font-face\s*\{[^{}]*\}/gi
 const URL_VALUE = /url\(\s*(?:"([^"\n]*)"|'([^'\n]*)'|([^()"'\s]+))\s*\)/gi
 const SCREEN_LENGTH = /([\s:(,*])(-?\d{0,6}\.?\d{1,6})[sld]?(vw|vh|vmin|vmax)\b/gi

@@ -13,6 +13,16 @@ export interface Track {
 
 export const screenLengthOf = ({ axis, width, height }: Track) => (axis === 'x' ? width : height)
 
+/** `origin` is the corner of the frame that `rect` was measured in. */
+export function spanAlong(track: Track, rect: DOMRect, origin = { left: 0, top: 0 }): Span {
+  if (track.axis === 'y') return { start: origin.top + rect.top, end: origin.top + rect.bottom }
+  const left = origin.left + rect.left
+  const right = origin.left + rect.right
+  return track.isRightToLeft
+    ? { start: track.width - right, end: track.width - left }
+    : { start: left, end: right }
+}
+
 /** With no scroll event for this long, a fling has ended. */
 const REST_AFTER_MS = 120
 /** Engines round a scroll offset to device pixels. */
@@ -119,14 +129,6 @@ export function createScroller(element: HTMLElement, initial: Track) {
       glide = undefined
     },
 
-    /** `origin` is the corner of the frame that `rect` was measured in. */
-    spanOf(rect: DOMRect, origin = { left: 0, top: 0 }): Span {
-      if (track.axis === 'y') return { start: origin.top + rect.top, end: origin.top + rect.bottom }
-      const left = origin.left + rect.left
-      const right = origin.left + rect.right
-      return track.isRightToLeft
-        ? { start: track.width - right, end: track.width - left }
-        : { start: left, end: right }
-    },
+    spanOf: (rect: DOMRect, origin?: DOMRect) => spanAlong(track, rect, origin),
   }
 }

@@ -1,5 +1,6 @@
 import type { Contents } from './epubjs'
-import { screenLengthOf, type Track } from './scroller'
+import { firstPointShown } from './geometry'
+import { screenLengthOf, spanAlong, type Track } from './scroller'
 
 export interface Geometry extends Track {
   marginPercent: number
@@ -40,7 +41,13 @@ export const FIXED_CSS = `body { margin: 0; } body > svg:only-child { width: 100
 const BODY_PROPERTIES = [
   ...['width', 'height', 'box-sizing', 'direction'],
   ...['padding-top', 'padding-right', 'padding-bottom', 'padding-left'],
-  ...['column-width', 'column-gap', 'column-fill', '-webkit-column-axis'],
+  ...[
+    'column-width',
+    'column-gap',
+    'column-fill',
+    '-webkit-column-axis',
+    '-webkit-line-box-contain',
+  ],
 ]
 
 /** Text that runs across the track is cut into columns, one a screen; other text just flows. */
@@ -107,7 +114,15 @@ export function measureText(document: Document, track: Track, isVertical: boolea
   const root = document.documentElement
   const screen = screenLengthOf(track)
   const overflow = track.axis === 'x' ? root.scrollWidth : root.scrollHeight
-  if (isInColumns(track, isVertical)) return Math.ceil((overflow - 2) / screen) * screen
+  if (isInColumns(track, isVertical)) {
+    const lastPageAt = (Math.ceil((overflow - 2) / screen) - 1) * screen
+    // A margin or an empty box after a full page can open one more, with nothing on it.
+    const isUsed = firstPointShown(document.body, (rect) => {
+      const { start, end } = spanAlong(track, rect)
+      return { start: start - lastPageAt, end: end - lastPageAt }
+    })
+    return isUsed || lastPageAt === 0 ? lastPageAt + screen : lastPageAt
+  }
   const { width, height } = document.body.getBoundingClientRect()
   return overflow > screen ? overflow : Math.ceil(track.axis === 'x' ? width : height)
 }

@@ -8,7 +8,7 @@ import { DEFAULT_PREFS, type ReaderPrefs } from '@/reader/display/prefs'
 import * as messages from '@/reader/messages'
 import pageScript from '@/reader/page/reader.page.generated'
 import { pageHtml } from '@/reader/pageHtml'
-import { wordsOnScreen } from '../support/wordsOnScreen'
+import { wordsOnScreen } from './wordsOnScreen'
 
 const WAIT_LIMIT_MS = 20_000
 
@@ -110,6 +110,17 @@ const probe = {
       if (!(await words()).includes(word) || reader.place.get().cfi !== cfi) lost.push(name)
     }
     return lost
+  },
+
+  /** For each table, code block and picture: whether it stays on screen, and whether it scrolls. */
+  async measureBlocks(flow: ReaderPrefs['flow']) {
+    const { words, sections } = await open({ flow })
+    await words()
+    return [...sections()[0].querySelectorAll('table, pre, img')].map((block) => ({
+      id: block.id,
+      fits: [...block.getClientRects()].every(({ width }) => width <= 390),
+      scrolls: ((block.scrollLeft = 20), block.scrollLeft > 0),
+    }))
   },
 
   async touchHostileBook() {

@@ -1,0 +1,109 @@
+import { readdirSync, readFileSync } from 'node:fs'
+import { expect, test } from '@playwright/test'
+import { buildSync } from 'esbuild'
+import { buildEpub, type EpubSpec } from '../fixtures/epub'
+import { hostileEpub } from '../fixtures/hostileEpub'
+import { corpusPath, hasCorpus } from './corpus'
+import { startStandIn } from './standIn'
+import type { WebViewDriver } from './webkit'
+
+type WithView = (work: (view: WebViewDriver) => Promise<void>) => Promise<void>
+type Run = (book: Uint8Array, call: string) => Promise<unknown>
+
+/** `run` loads a book into the reader's page, and makes one call on the probe. */
+async function probeIn(withView: WithView, work: (run: Run) => Promise<void>) {
+  const entryPoints = ['test/support/readerProbe.ts']
+  const [script] = buildSync({ entryPoints, bundle: true, write: false }).outputFiles
+  const served = new Map<string, string | Uint8Array>([
+    ['/', '<!doctype html><meta charset="utf-8"><body><script src="/probe.js"></script>'],
+    ['/probe.js', script.contents],
+  ])
+  const server = await startStandIn(({ url }, response) => response.end(served.get(url.pathname)))
+  await withView((view) =>
+    work(async (book, call) => {
+      served.set('/book.epub', book)
+      await view.goto(`${server.url}/`)
+      return view.evaluate(`probe.${call}`)
+    }),
+  ).finally(server.stop)
+}
+
+const FLOWS = ['scroll', 'pages']
+const WORDS = Array.from({ length: 900 }, (_, index) => `w${index}`)
+
+function numberedBook(head = '', direction?: EpubSpec['direction']) {
+  const paragraph = (at: number) => `<p>${WORDS.slice(at, at + 30).join(' ')}</p>`
+  const body = (from: number) => Array.from({ length: 15 }, (_, n) => paragraph(from + n * 30))
+  const sections = [0, 450].map((from) => ({ head, body: body(from).join('') }))
+  return buildEpub({ direction, sections })
+}
+
+const BOOKS = {
+  'left-to-right': numberedBook(),
+  'right-to-left': numberedBook('<style>body { direction: rtl }</style>', 'rtl'),
+  vertical: numberedBook('<style>html { -epub-writing-mode: vertical-rl }</style>', 'rtl'),
+}
+
+const WIDE_BLOCKS = buildEpub({
+  sections: [
+    `<table id="wide"><tr>${'<td>unbreakable</td>'.repeat(12)}</tr></table>
+    <table id="long" width="100%">${'<tr><td>a</td><td>b</td></tr>'.repeat(60)}</table>
+    <pre id="code">${'call(argument);'.repeat(12)}</pre>
+    <img id="picture" src="wide.svg" style="width: 2000px" alt=""/>`,
+  ],
+  resources: { 'wide.svg': '<svg xmlns="http://www.w3.org/2000/svg" width="2000" height="200"/>' },
+})
+
+/** The checks of the reader's page that must hold in each phone's engine. */
+export function checkReaderPage(engine: string, withView: WithView, { corpus = false } = {}) {
+  const withProbe = (work: (run: Run) => Promise<void>) => probeIn(withView, work)
+
+  test(`in ${engine}, wide tables and code scroll sideways, and nothing else does`, () =>
+    withProbe(async (run) => {
+      for (const flow of FLOWS) {
+        expect(await run(WIDE_BLOCKS, `measureBlocks("${flow}")`)).toEqual([
+          { id: 'wide', fits: true, scrolls: true },
+          { id: 'long', fits: true, scrolls: false },
+          { id: 'code', fits: true, scrolls: true },
+          { id: 'picture', fits: true, scrolls: false },
+        ])
+      }
+    }))
+
+  for (const [kind, book] of Object.entries(BOOKS)) {
+    test(`in ${engine}, ${kind} text shows each word on one page and keeps its place through reflow`, () =>
+      withProbe(async (run) => {
+        expect(await run(book, 'turnThrough("w899")')).toEqual(WORDS)
+        expect(await run(book, 'changesThatLoseThePlace()')).toEqual([])
+      }))
+  }
+
+  test(`in ${engine}, a hostile book runs and loads nothing, while links and selection still work`, async () => {
+    const server = await startStandIn((_, response) => response.end())
+    await withProbe(async (run) => {
+      expect(await run(buildEpub(hostileEpub(server.url)), 'touchHostileBook()')).toEqual({
+        outside: `${server.url}/outside`,
+        selected: 'Still readable',
+        ran: null,
+      })
+    }).finally(server.stop)
+    expect(server.requests).toEqual([])
+  })
+
+  for (const flow of corpus ? FLOWS : []) {
+    test(`in ${engine}, every corpus book shows text in the ${flow} layout`, async () => {
+      test.skip(!hasCorpus, 'needs the public test files')
+      const names = readdirSync(corpusPath('epub')).filter((name) =>
+        /^(?!made-drm).*epub$/.test(name),
+      )
+      await withProbe(async (run) => {
+        for (const name of names) {
+          const seen = await run(readFileSync(corpusPath('epub', name)), `lookInto("${flow}")`)
+          expect.soft(seen, name).toMatchObject({ failures: [], hasBrokenFont: false })
+          expect.soft(seen.wordCount, name).toBeGreaterThan(0)
+          if (name.includes('obfuscated')) expect.soft(seen.hasLoadedFont, name).toBe(true)
+        }
+      })
+    })
+  }
+}
