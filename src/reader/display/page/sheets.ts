@@ -16,6 +16,9 @@ const TEXT = ':where(body *:not(svg *, math, math *))'
 const JOINED_SCRIPTS = ['ar', 'fa', 'ur', 'ps', 'syr', 'hi', 'mr', 'ne', 'sa', 'bn', 'pa']
 /** An outline thickens any font, moves no line, and leaves bold bolder. */
 const HEAVIER_STROKE_EM = 0.035
+/** Chromium draws highlighted text without its outline, so there shadows thicken it. */
+const HEAVIER_SHADOW = 'text-shadow:0.015em 0,-0.015em 0,0 0.015em'
+const HIGHLIGHT_NAMES = ['spoken', 'spoken-unsure', 'spoken-word', 'unspoken', 'noted']
 
 export const dimFilter = ({ dimPercent }: ReaderPrefs) =>
   dimPercent > 0 ? `brightness(${1 - dimPercent / 100})` : 'none'
@@ -123,6 +126,9 @@ function userRules({ prefs, colors, font }: Look, text: PreparedText): string[] 
       'font-synthesis:weight style small-caps',
       `-webkit-text-stroke:${prefs.heavier ? HEAVIER_STROKE_EM : 0}em currentcolor`,
       ...spacing,
+    ),
+    ...(prefs.heavier ? HIGHLIGHT_NAMES : []).map((name) =>
+      rule(`::highlight(${name})`, HEAVIER_SHADOW),
     ),
     rule('a[href]', `color:${colors.accent}`),
     rule('hr', `color:${colors.secondary}`),
