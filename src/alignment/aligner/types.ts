@@ -1,5 +1,6 @@
 import type { Marker, TimeSpan } from '../markers/model'
 import type { Hints } from '../pairing/hints'
+import type { Seeds } from './model/seeds'
 
 export const SAMPLE_RATE_HZ = 8000
 
@@ -16,14 +17,12 @@ export interface TextSentence {
   cfi: string
   text: string
   words: readonly string[]
-  endsParagraph: boolean
   isHeading: boolean
   isNote: boolean
 }
 
 /** The whole book's text, by spine index. A section is asked for again when it is being marked. */
 export interface TextSupply {
-  language?: string
   sectionCount: number
   read(section: number): Promise<readonly TextSentence[]>
 }
@@ -53,6 +52,8 @@ export interface AlignmentJob {
   resume?: ResumeState
   /** Works on this stretch only, even though it is done. */
   redo?: TimeSpan
+  /** Replaces the seeds that ship, to measure on a narrator that they have heard. */
+  seeds?: Seeds
 }
 
 /** Its markers, in time order, replace all that start in its span. There may be none. */
