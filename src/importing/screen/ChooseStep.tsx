@@ -49,15 +49,15 @@ function Sources({ session }: { session: ImportSession }) {
       <Group>
         <Row
           label="Choose audio files"
-          title="M4B or audio files"
-          help="One M4B, several parts, or an EPUB with its own narration"
+          title="Choose audio files"
+          help="An M4B, several parts, or an EPUB with its own narration"
           leading={<IconTile icon="audio-file" />}
           onPress={session.chooseFiles}
         />
         <Row
           label="Choose a folder"
-          title="MP3 folder"
-          help="All its files become one book, disc folders included"
+          title="Choose a folder"
+          help="Its MP3 files become one book, disc folders included"
           leading={<IconTile icon="folder-open" />}
           onPress={session.chooseFolder}
         />

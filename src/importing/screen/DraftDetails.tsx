@@ -12,7 +12,7 @@ import { bytesOf, durationOf, type Draft } from '../draft'
 import { pictureUri } from '../imageType'
 import type { ImportSession } from '../importSession'
 
-const COVER_DP = 104
+const COVER_DP = 112
 
 interface Props {
   session: ImportSession
@@ -30,7 +30,10 @@ export function DraftDetails({ session, draft, chapterCount }: Props) {
         <View style={styles.facts}>
           <Text variant="mono">{formatLength(durationOf(files))}</Text>
           <Text variant="mono" color="secondary">
-            {formatCount(chapterCount, 'chapter')} · {formatBytes(bytesOf(files))}
+            {formatCount(chapterCount, 'chapter')}
+          </Text>
+          <Text variant="mono" color="secondary">
+            {formatBytes(bytesOf(files))}
           </Text>
           <View style={styles.actions}>
             <Button
@@ -68,6 +71,6 @@ export function DraftDetails({ session, draft, chapterCount }: Props) {
 
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', gap: space.md },
-  facts: { flex: 1, gap: space.xs },
+  facts: { flex: 1, gap: 2 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', marginTop: 'auto' },
 })
