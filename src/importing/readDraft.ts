@@ -1,4 +1,4 @@
-import { asFailure, Failure } from '@/lib/failure'
+import { Failure } from '@/lib/failure'
 import type { PickedFolder } from '@/platform/picking.types'
 import { stopIfCancelled, type Watcher } from './cancel'
 import { buildChapters } from './chapters'
@@ -9,7 +9,7 @@ import { authorOf, titleOf } from './naming'
 import { readNarratedEpub } from './narratedEpub'
 import { inPlayOrder } from './order'
 import { readFiles } from './readFiles'
-import { refusalOf } from './remarks'
+import { causeOf, refusalOf } from './remarks'
 import { likeliestEpub, sortPicked } from './selection'
 
 const SAME_LENGTH_SHARE = 0.005
@@ -56,8 +56,7 @@ async function readPicked(picked: PickedFolder, watcher: Watcher): Promise<Draft
 }
 
 function withBadEpub(draft: Draft, path: string, error: unknown): Draft {
-  const { message } = asFailure(error, 'It could not be opened')
-  const remark = { message: 'The EPUB was left out', detail: `${path}\n${message}` }
+  const remark = { message: 'The EPUB was left out', detail: `${path}\n${causeOf(error)}` }
   return { ...draft, remarks: [...draft.remarks, remark] }
 }
 

@@ -1,13 +1,20 @@
 import { withSource } from '@/lib/bytes'
-import { asFailure } from '@/lib/failure'
 import { AccessDenied } from '@/platform/fileFailures'
 import type { PickedFile } from '@/platform/picking.types'
 import { Unreadable } from './audio/facts'
 import { readAudioFile } from './audio/readAudioFile'
 import { stoppable, stopIfCancelled, type Watcher } from './cancel'
 import type { DraftFile, Refusal } from './draft'
-import { MAX_CHAPTERS, MAX_DURATION_MS, MAX_FILES, OverLimit } from './limits'
-import { tooLong, tooManyChapters, tooManyFiles } from './limits'
+import {
+  MAX_CHAPTERS,
+  MAX_DURATION_MS,
+  MAX_FILES,
+  OverLimit,
+  tooLong,
+  tooManyChapters,
+  tooManyFiles,
+} from './limits'
+import { causeOf } from './remarks'
 
 /** A read spends most of its time waiting for another thread. */
 const FILES_AT_ONCE = 6
@@ -32,8 +39,7 @@ export async function readFiles(picked: readonly PickedFile[], { signal, onProgr
       stopIfCancelled(signal)
       if (error instanceof OverLimit || error instanceof AccessDenied) throw error
       if (error instanceof Unreadable) return { path: file.path, reason: error.reason }
-      const { message, detail } = asFailure(error, 'It could not be opened')
-      return { path: file.path, reason: detail ? `${message}: ${detail}` : message }
+      return { path: file.path, reason: causeOf(error) }
     }
   }
 

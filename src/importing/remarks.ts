@@ -1,9 +1,15 @@
-import { Failure } from '@/lib/failure'
+import { asFailure, Failure } from '@/lib/failure'
 import { formatClock } from '@/lib/format'
 import { UNREADABLE } from './audio/facts'
 import type { Draft, DraftFile, Refusal, Remark } from './draft'
 
 const MAX_NAMED_FILES = 5
+
+/** Why a file could not be used, with all that its failure says. */
+export function causeOf(error: unknown): string {
+  const { message, detail } = asFailure(error, 'It could not be opened')
+  return detail ? `${message}\n${detail}` : message
+}
 
 export function refusalOf(refused: readonly Refusal[]): Failure {
   const lines = refused.slice(0, MAX_NAMED_FILES).map(({ path, reason }) => `${path}\n${reason}`)

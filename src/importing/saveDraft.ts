@@ -1,6 +1,6 @@
 import { attachEpub } from '@/companion/attach'
 import { withSource } from '@/lib/bytes'
-import { asFailure, Failure, unattendedFailures } from '@/lib/failure'
+import { Failure, unattendedFailures } from '@/lib/failure'
 import { formatBytes } from '@/lib/format'
 import { addBook, books } from '@/library/books'
 import { folderOf, type Book } from '@/library/model'
@@ -12,6 +12,7 @@ import { buildChapters } from './chapters'
 import { copyAudio, moveCopies } from './copyAudio'
 import { bytesOf, durationOf, type Draft } from './draft'
 import { nameOf } from './names'
+import { causeOf } from './remarks'
 import { saveCover } from './saveCover'
 
 export interface SaveOptions extends Watcher {
@@ -30,8 +31,7 @@ async function attach(bookId: string, epub: PickedFile) {
   try {
     await withSource(epub.open(), (source) => attachEpub(bookId, source))
   } catch (error) {
-    const { message } = asFailure(error, 'It could not be opened')
-    unattendedFailures.emit(new Failure('The book was imported without its EPUB', message))
+    unattendedFailures.emit(new Failure('The book was imported without its EPUB', causeOf(error)))
   }
 }
 

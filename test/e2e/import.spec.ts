@@ -10,6 +10,7 @@ import { corpusPath, hasCorpus } from '../support/corpus'
 import { button, expect, expectAccessible, shown, test } from './app'
 import { probeAudio } from './audioProbe'
 import { finishImport, importBook, pickAudio, pickWith } from './importBook'
+import { listStoredFiles } from './storedFiles'
 import { readRecords } from './storedRecords'
 
 const REJECTION = 'This file is protected or unreadable'
@@ -22,22 +23,8 @@ const chapterLabels = (page: Page) =>
       .sort((a = '', b = '') => a.localeCompare(b, 'en', { numeric: true })),
   )
 
-/** Every file in the browser's storage, unfinished ones too. */
-const storedFiles = (page: Page) =>
-  page.evaluate(async () => {
-    const paths: string[] = []
-    const folders = [{ folder: await navigator.storage.getDirectory(), prefix: '' }]
-    for (const { folder, prefix } of folders) {
-      for await (const [name, entry] of folder.entries()) {
-        if (entry.kind === 'file') paths.push(prefix + name)
-        else folders.push({ folder: entry, prefix: `${prefix}${name}/` })
-      }
-    }
-    return paths
-  })
-
 async function expectNothingStored(page: Page) {
-  await expect.poll(() => storedFiles(page)).toEqual([])
+  await expect.poll(() => listStoredFiles(page)).toEqual([])
   expect(await readRecords(page, 'book')).toEqual([])
 }
 
@@ -70,7 +57,7 @@ test('check 1: with the network off, an M4B imports with its chapters and plays'
   const sha256 = (bytes: Buffer) => createHash('sha256').update(bytes).digest()
   const [book] = await readRecords(page, 'book')
   expect(book.audioHash).toBe(sha256(sha256(readFileSync(file))).toString('hex'))
-  expect(await storedFiles(page)).toContain(book.coverPath)
+  expect(await listStoredFiles(page)).toContain(book.coverPath)
 })
 
 test('check 2: a folder of MP3 files named 01 to 12 gives twelve chapters in order', async ({
@@ -138,7 +125,7 @@ test('the preview names bad files and takes corrections, and a duplicate is poin
   await expect(shown(page, '“Emma, read aloud” has the very same audio.')).toBeVisible()
   await button(page, 'Open it').click()
   await expect(page).toHaveURL(`/book/${id}`)
-  const strays = async () => (await storedFiles(page)).filter((path) => !path.includes(id))
+  const strays = async () => (await listStoredFiles(page)).filter((path) => !path.includes(id))
   await expect.poll(strays).toEqual([])
   expect(await readRecords(page, 'book')).toHaveLength(1)
 })
@@ -178,7 +165,7 @@ test('a cancel, a full disk or a kill during the copy leaves no book and no file
   await expectNothingStored(page)
 
   await startCopy()
-  expect(await storedFiles(page)).not.toEqual([])
+  expect(await listStoredFiles(page)).not.toEqual([])
   await page.goto('/')
   await expect(shown(page, 'Import your first audiobook')).toBeVisible()
   await expectNothingStored(page)
@@ -201,7 +188,7 @@ test('the browser keeps the contracts of files and digests', async ({ page }) =>
     globalName: 'checks',
   }).outputFiles
   await page.evaluate(`${script.text}; checks.run()`)
-  expect(await storedFiles(page)).toContain('gone-not/d')
+  expect(await listStoredFiles(page)).toContain('gone-not/d')
 })
 
 test('each accepted corpus file imports, plays, and is as long as the book says', async ({
