@@ -29,7 +29,7 @@ const phone = (platform) => ({
   transformIgnorePatterns: [
     `/node_modules/(?!(@?react-native|@?expo|@epubjs|@gorhom|@shopify|standard-navigation|${esmPackages}))`,
   ],
-  moduleNameMapper: { '\\.(woff2|epub|m4b)$': '<rootDir>/test/fakes/asset.js', ...aliases },
+  moduleNameMapper: { '\\.(epub|m4b)$': '<rootDir>/test/fakes/asset.js', ...aliases },
 })
 
 module.exports = { projects: [logic, phone('ios'), phone('android')], testTimeout: 60_000 }

@@ -3,7 +3,7 @@ const { getDefaultConfig } = require('expo/metro-config')
 
 const config = getDefaultConfig(__dirname)
 
-config.resolver.assetExts.push('woff2', 'epub', 'm4b')
+config.resolver.assetExts.push('epub', 'm4b')
 
 config.resolver.resolveRequest = (context, name, platform) => {
   // The reader library draws into a web view; the browser has an iframe in its place.

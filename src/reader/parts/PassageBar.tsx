@@ -57,5 +57,13 @@ export function PassageBar({ reader, passage }: { reader: Reader; passage: Passa
 
 const styles = StyleSheet.create({
   bar: { flexWrap: 'nowrap', alignItems: 'stretch', paddingHorizontal: 10 },
-  action: { flexShrink: 1, minWidth: 52, minHeight: 56, alignItems: 'center', gap: 2, padding: 8 },
+  action: {
+    flexShrink: 1,
+    minWidth: 52,
+    minHeight: 56,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 8,
+    paddingHorizontal: 6,
+  },
 })
