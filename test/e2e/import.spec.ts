@@ -191,12 +191,14 @@ test('the browser keeps the contracts of files and digests', async ({ page }) =>
   expect(await listStoredFiles(page)).toContain('gone-not/d')
 })
 
-test('each accepted corpus file imports, plays, and is as long as the book says', async ({
+type Expected = { verdict: string; audioCutShort?: boolean; durationMs: number; decodedMs: number }
+
+test('each accepted corpus file imports, and its stored copy plays and decodes whole', async ({
   page,
 }) => {
   test.skip(!hasCorpus)
   const expected = JSON.parse(readFileSync(corpusPath('audio/expected.json'), 'utf8'))
-  for (const [name, { verdict, audioCutShort }] of Object.entries<Record<string, unknown>>(
+  for (const [name, { verdict, audioCutShort, durationMs, decodedMs }] of Object.entries<Expected>(
     expected,
   )) {
     if (verdict !== 'imports') continue
@@ -212,7 +214,8 @@ test('each accepted corpus file imports, plays, and is as long as the book says'
       if (isDoubted || audioCutShort) return
       const book = (await readRecords(page, 'book')).find((each) => each.id === id)
       const path = `books/${id}/audio/1.${book.audioFormat}`
-      expect(Math.abs((await decodedLengthMs(page, path)) - book.durationMs)).toBeLessThan(150)
+      expect(Math.abs(book.durationMs - durationMs)).toBeLessThanOrEqual(100)
+      expect(Math.abs((await decodedLengthMs(page, path)) - decodedMs)).toBeLessThanOrEqual(100)
     })
   }
 })
