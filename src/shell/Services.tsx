@@ -1,4 +1,5 @@
 import { useEffect } from 'react'
+import { AlignmentHost } from '@/alignment/device/AlignmentHost'
 import { startReadAlong } from '@/alignment/sources/startReadAlong'
 import { epubAttached, tidyCompanions } from '@/companion/attach'
 import { tidyIncoming } from '@/companion/attachDownload'
@@ -26,5 +27,10 @@ function start() {
 /** What runs for as long as the app does, outside every screen's error boundary. */
 export function Services() {
   useEffect(start, [])
-  return <AudioHost />
+  return (
+    <>
+      <AudioHost />
+      <AlignmentHost />
+    </>
+  )
 }
