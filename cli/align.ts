@@ -1,8 +1,11 @@
 import { alignBook } from '@/alignment/aligner/alignBook'
 import type { AlignmentJob, TextSupply } from '@/alignment/aligner/types'
 import type { Marker } from '@/alignment/markers/model'
+import { hintsFor } from '@/alignment/pairing/hintsFor'
+import { pairChapters } from '@/alignment/pairing/pairChapters'
 import { compareCfi } from '@/epub/cfi'
-import { openEpub } from '@/epub/openEpub'
+import { openEpub, type Epub } from '@/epub/openEpub'
+import { readOutline } from '@/epub/outline'
 import { readSentences } from '@/epub/sentences'
 import { withSource } from '@/lib/bytes'
 import { Failure } from '@/lib/failure'
@@ -23,19 +26,24 @@ export async function alignAll(job: AlignmentJob, onProgress?: (doneMs: number) 
   return markers.sort((a, b) => compareCfi(a.cfi, b.cfi) || a.startMs - b.startMs)
 }
 
-export const withText = <T>(epubPath: string, work: (text: TextSupply) => Promise<T>) =>
-  withSource(openFileSource(epubPath), async (source) => {
+export const withEpubText = <T>(path: string, work: (text: TextSupply, epub: Epub) => Promise<T>) =>
+  withSource(openFileSource(path), async (source) => {
     const epub = await openEpub(source)
-    return work({ sectionCount: epub.spine.length, read: (index) => readSentences(epub, index) })
+    return work(
+      { sectionCount: epub.spine.length, read: (index) => readSentences(epub, index) },
+      epub,
+    )
   })
 
 export async function align(audioPath: string, epubPath: string): Promise<object> {
-  const { files, durationMs } = await readAudioInput(audioPath)
+  const { files, chapters, durationMs } = await readAudioInput(audioPath)
   const showProgress = (doneMs: number) =>
     console.error(`Aligned ${Math.floor((100 * doneMs) / durationMs)}%`)
-  const markers = await withText(epubPath, (text) =>
-    withDecodedAudio(files, (audio) => alignAll({ audio, text }, showProgress)),
-  )
+  const markers = await withEpubText(epubPath, async (text, epub) => {
+    const outline = await readOutline(epub)
+    const hints = hintsFor(chapters, outline, pairChapters(chapters, outline, epub.language))
+    return withDecodedAudio(files, (audio) => alignAll({ audio, text, hints }, showProgress))
+  })
   if (!markers) throw new Failure('This EPUB does not match this audio')
   return { markers }
 }

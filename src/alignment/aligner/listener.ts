@@ -58,6 +58,10 @@ export class Listener {
 
   constructor(private readonly seeds: Seeds) {}
 
+  get knowsANarrator(): boolean {
+    return this.narrator !== undefined
+  }
+
   /** `previous` is the sentence that was heard just before the excerpt. */
   hear(script: Script, excerpt: Excerpt, guesses: Guess[], previous?: number): JudgedReading[] {
     const seed = script.isEnglish ? this.seeds.english : this.seeds.latin

@@ -27,13 +27,19 @@ const SETTLED_NATS = 0.04
 /** A sentence this far under the rest is not learned from. */
 const POOR_SENTENCE_NATS = 0.25
 const DECOY_MARGIN_SENTENCES = 500
+/** Practice lifts even the wrong text to about this score a step. */
+const HOPELESS_NATS = -0.27
 const MOST_STARTS = 2
 const LOCATED_STEPS = 2000
 /** A text must beat its own words in reverse by this much a step, once both have been learned. */
 const LEAST_MARGIN_NATS = 0.3
 const CLEAR_MARGIN_NATS = 0.15
 const LEAST_SHARE = 0.3
-const PROOF_NATS = 100
+/** Learning a wrong text by heart gains up to about half of this. */
+const PROOF_NATS = 480
+/** Less will do when the seed, which has learned nothing by heart, scores the text this well. */
+const EASY_PROOF_NATS = 120
+const SEED_AGREES_NATS = -0.2
 /** Where the line is drawn, between the score of other speech and that of the text. */
 const STRAY_SHARE = 0.25
 
@@ -75,14 +81,16 @@ function practise(lesson: Lesson, guess: Guess, first: Reading[]): Narrator | un
     readings = follow(hearing, steps, guess, LENIENT_STRAY_NATS)
     const isSettled = round > 1 && levelOf(readings) < before + SETTLED_NATS
     if (readings.length === 0 || (round < MOST_ROUNDS && !isSettled)) continue
+    if (levelOf(readings) < HOPELESS_NATS) break
 
     const chance = chanceLevel(hearing, steps, readings)
     const clearNats = chance + CLEAR_MARGIN_NATS
     const clear = inReadingOrder(follow(hearing, steps, guess, clearNats), clearNats)
     const margin = levelOf(clear) - chance
     const share = speechStepsOf(clear) / speechStepsIn(excerpt, steps)
-    const isProven =
-      share >= LEAST_SHARE && leadOver(clear, chance + LEAST_MARGIN_NATS) > PROOF_NATS
+    const proofNats = levelOf(first) > SEED_AGREES_NATS ? EASY_PROOF_NATS : PROOF_NATS
+    const lead = leadOver(clear, chance + LEAST_MARGIN_NATS)
+    const isProven = share >= LEAST_SHARE && lead > proofNats
     return isProven ? { heard, voice, strayNats: chance + STRAY_SHARE * margin } : undefined
   }
   return undefined

@@ -7,6 +7,7 @@ import { cluesFor, guessFrom, USUAL_MS_PER_SOUND, type Clue } from './guesses'
 import { Listener } from './listener'
 import { markerOf } from './markers'
 import { SEEDS } from './model/seeds'
+import { LEAD_IN_MS } from './schedule'
 import { BookText } from './text/bookText'
 import { placeOf, sentenceAt, positionOf, type Script } from './text/script'
 import type { AlignmentJob, DoneSpan } from './types'
@@ -52,7 +53,10 @@ export class PartAligner {
     let startMs = todo.startMs
     const startsMidway = !before && startMs > 0
     if (startsMidway && readings[0] && !hasFirstWord(script, readings[0])) readings.shift()
-    if (startsMidway && readings[0]) startMs = Math.max(startMs, startOf(readings[0]) - EDGE_MS)
+    if (startsMidway && readings[0]) {
+      const edgeMs = startOf(readings[0]) - EDGE_MS
+      if (edgeMs > startMs && edgeMs < Math.min(startMs + LEAD_IN_MS, todo.endMs)) startMs = edgeMs
+    }
 
     let endMs = todo.endMs
     if (span.endMs < todo.endMs) {
@@ -76,11 +80,11 @@ export class PartAligner {
     }
     const last = kept.at(-1)
     const next = last ? placeOf(script, last.sentence + 1) : before?.next
-    return { startMs: Math.min(startMs, endMs - 1), endMs, markers, next }
+    return { startMs, endMs, markers, next }
   }
 
   private excerptSpan({ startMs, endMs }: TimeSpan): TimeSpan {
-    const cutMs = startMs + (this.isFirst ? FIRST_EXCERPT_MS : EXCERPT_MS)
+    const cutMs = startMs + (this.listener.knowsANarrator ? EXCERPT_MS : FIRST_EXCERPT_MS)
     if (cutMs + SHORTEST_EXCERPT_MS < endMs) return { startMs, endMs: cutMs }
     const leastEndMs = Math.max(endMs + UNSETTLED_MS, startMs + SHORTEST_EXCERPT_MS)
     return { startMs, endMs: Math.min(this.job.audio.durationMs, leastEndMs) }

@@ -2,7 +2,7 @@ import type { TimeSpan } from '../markers/model'
 import type { DoneSpan } from './types'
 
 /** Work starts this long before the place being heard, to catch the start of its sentence. */
-const LEAD_IN_MS = 20_000
+export const LEAD_IN_MS = 20_000
 /** A shorter stretch before that is not worth leaving for later. */
 const SMALLEST_REMNANT_MS = 30_000
 

@@ -1,4 +1,7 @@
-import { BAND_COUNT, BAND_DE_EMPHASIS, melBands } from './melBands'
+import * as mel from './melBands'
+
+// Unbundled, each use of an import is a call, which is too slow for the loops below.
+const { BAND_COUNT, BAND_DE_EMPHASIS, melBands } = mel
 
 export const CEPSTRUM_SIZE = 13
 

@@ -1,5 +1,8 @@
 import { SAMPLE_RATE_HZ } from '../types'
-import { BIN_PLACES, FOURIER_SIZE, transform } from './fourier'
+import * as fourier from './fourier'
+
+// Unbundled, each use of an import is a call, which is too slow for the loops below.
+const { BIN_PLACES, FOURIER_SIZE, transform } = fourier
 
 export const FRAME_MS = 20
 export const BAND_COUNT = 22

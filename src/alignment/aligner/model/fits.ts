@@ -1,7 +1,12 @@
-import { FEATURE_COUNT, type Excerpt } from '../audio/excerpt'
+import * as sound from '../audio/excerpt'
+import type { Excerpt } from '../audio/excerpt'
 import type { Range } from '../range'
-import { SILENCE_UNIT, SPELLED_UNIT_COUNT, UNIT_COUNT } from './units'
+import * as inventory from './units'
 import type { Voice } from './voice'
+
+// Unbundled, each use of an import is a call, which is too slow for the loops below.
+const { SILENCE_UNIT, SPELLED_UNIT_COUNT, UNIT_COUNT } = inventory
+const { FEATURE_COUNT } = sound
 
 /** Scores are logarithms of likelihood in whole ticks. The search keeps a move in the low two bits. */
 export const TICKS_PER_NAT = 128

@@ -1,5 +1,8 @@
-import { FEATURE_COUNT } from '../audio/excerpt'
+import * as sound from '../audio/excerpt'
 import { UNIT_COUNT } from './units'
+
+// Unbundled, each use of an import is a call, which is too slow for the loops below.
+const { FEATURE_COUNT } = sound
 
 /** All that is learned about a voice. Tallies add up, so a seed can be mixed with what is heard. */
 export interface Tally {

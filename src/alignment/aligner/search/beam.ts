@@ -1,10 +1,19 @@
+import { clamp } from '@/lib/numbers'
 import { ticks, type Fits } from '../model/fits'
 import { UNIT_COUNT } from '../model/units'
-import { GROUP_SIZE, MOVE_COUNT, type Chain } from './chain'
+import * as layout from './chain'
+import type { Chain } from './chain'
+
+// Unbundled, each use of an import is a call, which is too slow for the loops below.
+const { GROUP_SIZE, MOVE_COUNT } = layout
 
 export const DEAD = -(2 ** 29)
 /** States that fall this far behind the best are dropped. */
-const BEAM_WIDTH = ticks(70)
+const WIDEST_BEAM = ticks(60)
+/** While more groups than this are live, as when the text is wrong, the beam closes in. */
+const MOST_GROUPS = 60
+const NARROWEST_BEAM = ticks(22)
+const BEAM_CHANGE = ticks(1)
 
 /** Branches here would be mispredicted half of the time. */
 const larger = (a: number, b: number) => (a - ((a - b) & ((a - b) >> 31))) | 0
@@ -13,6 +22,7 @@ const larger = (a: number, b: number) => (a - ((a - b) & ((a - b) >> 31))) | 0
 export class Beam {
   readonly scores: Int32Array
   best = DEAD
+  private width = WIDEST_BEAM
   /** The groups to work on at the next step, from the last to the first. */
   private live: Int32Array
   private liveCount = 0
@@ -29,7 +39,7 @@ export class Beam {
 
   /** The score under which nothing survives, given the best score off the chain. */
   cutoff(rival: number): number {
-    return Math.max(this.best, rival) - BEAM_WIDTH
+    return Math.max(this.best, rival) - this.width
   }
 
   /** Takes up states whose scores were set from outside. */
@@ -97,6 +107,8 @@ export class Beam {
     this.live = next
     this.liveCount = nextCount
     this.best = best
+    const change = nextCount > MOST_GROUPS ? -BEAM_CHANGE : BEAM_CHANGE
+    this.width = clamp(this.width + change, NARROWEST_BEAM, WIDEST_BEAM)
   }
 
   /** The state from which `state` was reached at the given advance, counted from zero. */
