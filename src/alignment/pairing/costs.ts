@@ -8,13 +8,14 @@ import { weighTitles } from './titleEvidence'
 // Costs are negative natural logarithms of odds: a likely step costs less than nothing.
 const START_COSTS: Record<Role, number> = {
   body: 0,
-  optional: 0.3,
+  optional: 0.7,
   untitled: 0.5,
   heading: 1.5,
   matter: 5,
 }
 /** Credits are as short as a title page, and must not be paired with one by chance. */
 const SHORT_EXTRA_COST = 2.5
+const MAX_EXTRA_CHARS = 1500
 const UNREAD_UNIT_COST = 4
 const FURTHER_UNREAD_UNIT_COST = 0.4
 const MAX_UNREAD_OPENING_COST = 5
@@ -22,6 +23,8 @@ const MAX_UNREAD_ENDING_COST = 4
 const OPTIONAL_UNIT_WEIGHT = 0.15
 const NO_TEXT_COST = 5
 const CREDITS_COST = -0.5
+const MAX_CREDITS_MS = 100_000
+const MISFIT_COST = 3.5
 const UNEVEN_CUT_COST = 3
 const SUBSECTIONS_COST = 0.5
 /** How far a chapter's length strays from its text's, as a logarithm. */
@@ -79,7 +82,10 @@ export function priceSteps(chapters: Chapter[], { units, typicalLength }: TextUn
 
     start(chapter: number, unit: number) {
       const titled = evidence.between(chapter, unit)
-      const isShortExtra = titled === 0 && !isRead(units[unit]) && sizeOf[unit] < 1
+      const isShortExtra =
+        titled === 0 &&
+        !isRead(units[unit]) &&
+        lengthOf(units[unit]) < Math.min(MAX_EXTRA_CHARS, typicalLength / 4)
       return START_COSTS[units[unit].role] + (isShortExtra ? SHORT_EXTRA_COST : 0) - titled
     },
 
@@ -94,8 +100,10 @@ export function priceSteps(chapters: Chapter[], { units, typicalLength }: TextUn
     noText(chapter: number) {
       const isAtEdge = chapter < 2 || chapter >= chapters.length - 2
       if (CREDITS.test(titles[chapter].plain) && isAtEdge) return CREDITS_COST * 3
+      const isNumbered = titles[chapter].number?.label === 'chapter'
       if (durationsMs[chapter] > typicalMs / 4) return NO_TEXT_COST
-      return isAtEdge ? CREDITS_COST : NO_TEXT_COST / 2
+      const mayBeCredits = isAtEdge && durationsMs[chapter] <= MAX_CREDITS_MS
+      return mayBeCredits ? CREDITS_COST + (isNumbered ? 1 : 0) : NO_TEXT_COST / 2
     },
 
     /** One chapter reads several units. */
@@ -111,7 +119,8 @@ export function priceSteps(chapters: Chapter[], { units, typicalLength }: TextUn
     /** A bell curve near the expected length, with long tails for a chapter that is abridged. */
     misfit(spokenChars: number, writtenChars: number) {
       const strayed = Math.log((spokenChars + padding) / (writtenChars + padding)) / PACE_SPREAD
-      return bestFitCost + 2 * Math.log(1 + (strayed * strayed) / 4)
+      const squared = strayed * strayed
+      return bestFitCost + Math.min(0.45 * squared, MISFIT_COST + Math.log(1 + squared / 8))
     },
   }
 }

@@ -33,6 +33,7 @@ const MATTER =
   /^(the )?(cover|(half ?)?title ?page|half ?title|((brief|table of) )?contents|toc|(un)?copyright( page| notice)?|imprint|colophon|dedication|index|(end|foot)?notes|bibliography|glossary|(list of )?illustrations|acknowledge?ments?|portada|indice|couverture|sommaire|table des matieres|inhalt(sverzeichnis)?|impressum)$|^(about the (author|publisher)|also by|praise for)|gutenberg|transcribers? note/
 const OPTIONAL =
   /^(the |an? )?((authors|translators|editors) )?(introduction|preface|foreword|afterword|appendix|epigraph|note)\b/
+const STORY = /^(the )?(prolog|epilog)/
 
 /** An entry this near the start of its file stands for the whole file. */
 const SAME_PLACE_CHARS = 200
@@ -83,7 +84,8 @@ function settleRoles(units: TextUnit[], typicalLength: number) {
   const headingLength = Math.min(MAX_HEADING_CHARS, typicalLength / 10)
 
   for (const unit of units.filter(isRead)) {
-    if (isNumbered(unit) && lengthOf(unit) > unit.title.plain.length * 2) continue
+    const isChapter = isNumbered(unit) || STORY.test(unit.title.plain)
+    if (isChapter && lengthOf(unit) > unit.title.plain.length * 2) continue
     const isOutside = unit.start < coreStart || (unit.start > coreEnd && unit.role === 'body')
     if (lengthOf(unit) < headingLength) unit.role = 'heading'
     else if (isOutside) unit.role = 'optional'

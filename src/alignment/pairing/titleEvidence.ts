@@ -3,10 +3,11 @@ import type { TextUnit } from './textUnits'
 
 // Evidence is in natural logarithms of odds, like the costs that it is set against.
 const SAME_WORDS = 7
-const SAME_NUMBER = 2
+const SAME_NUMBER = 1.5
 const SAME_DIVISION = 1.5
 /** A bare number may count files, and a running count may start at a preface. */
-const LOOSE_NUMBER = 1
+const BARE_NUMBER = 0.8
+const RUNNING_NUMBER = 0.3
 const MIN_WORD_SHARE = 0.6
 /** A word in more entries than this does not single one out. */
 const MAX_UNITS_A_WORD = 3
@@ -38,9 +39,9 @@ function numberEvidence({ number, division }: Title, unit: TextUnit): number {
     const inDivision = division !== undefined && division === unit.division ? SAME_DIVISION : 0
     if (own.label === number.label) return SAME_NUMBER + inDivision
     if (counts && own.label === 'none') return SAME_NUMBER + inDivision
-    if (number.label === 'none' && own.label !== 'division') return LOOSE_NUMBER
+    if (number.label === 'none' && own.label !== 'division') return BARE_NUMBER
   }
-  return counts && unit.ordinal === number.value ? LOOSE_NUMBER : 0
+  return counts && unit.ordinal === number.value ? RUNNING_NUMBER : 0
 }
 
 export function weighTitles(chapters: Title[], units: TextUnit[]): TitleEvidence {
