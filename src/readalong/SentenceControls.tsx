@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 import { StyleSheet, View } from 'react-native'
 import { AlignmentProgress } from '@/alignment/device/AlignmentProgress'
+import { useAlignmentJob } from '@/alignment/device/useAlignmentJob'
 import { inBackground } from '@/lib/failure'
 import { routes } from '@/lib/routes'
 import { Icon } from '@/ui/Icon'
@@ -20,16 +21,20 @@ const STEPS = [
 /** Steps by sentence where there are markers, and says that the place is a guess where not. */
 export function SentenceControls({ narration }: { narration: Narration }) {
   const { bookId, isExact } = narration
+  // The progress stands in for the notice, which keeps the bar low on a small phone.
+  const isAligning = useAlignmentJob(bookId) !== undefined
   return (
     <View style={styles.controls}>
       <AlignmentProgress bookId={bookId} compact />
       {isExact === false ? (
-        <Touch onPress={() => router.push(routes.pairing(bookId))} style={styles.row}>
-          <Text variant="detail" color="secondary" fitted style={styles.words}>
-            Approximate place, by chapter
-          </Text>
-          <Icon name="chevron-right" size={18} color="secondary" />
-        </Touch>
+        !isAligning && (
+          <Touch onPress={() => router.push(routes.pairing(bookId))} style={styles.row}>
+            <Text variant="detail" color="secondary" fitted style={styles.words}>
+              Approximate place, by chapter
+            </Text>
+            <Icon name="chevron-right" size={18} color="secondary" />
+          </Touch>
+        )
       ) : (
         <View role="group" aria-label="Sentence" style={styles.row}>
           {STEPS.map(({ step, ...button }) => (
