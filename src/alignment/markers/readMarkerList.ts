@@ -38,8 +38,10 @@ function readMarker(item: unknown, index: number): Marker {
 
 /** The markers in JSON text of the form `{markers: [...]}`, or in a bare list. */
 export function readMarkerList(text: string): Marker[] {
+  if (!text.trim()) throw notMarkers('It is empty')
   const json = v.safeParse(v.pipe(v.string(), v.parseJson()), text)
-  if (!json.success) throw notMarkers(text.trim() ? json.issues[0].message : 'It is empty')
+  if (!json.success)
+    throw notMarkers(`It is not valid JSON: ${json.issues[0].received.replace(/\s+/g, ' ')}`)
   const list = isRecord(json.output) ? json.output.markers : json.output
   if (!Array.isArray(list)) throw notMarkers('It has no list called "markers"')
   if (list.length > MAX_MARKERS) throw new Failure('This is over the limit of 500,000 markers')
