@@ -11,6 +11,8 @@ import { repair } from './repair'
 import { speechStepsOf, type Reading } from './search/readings'
 import type { Script } from './text/script'
 
+/** A hole with less speech than this is not heard again. */
+const LEAST_HOLE_STEPS = 60
 /** Less speech than this is not looked for in the whole book. */
 const LEAST_SOUGHT_STEPS = 250
 const SOUGHT_STEPS = 1400
@@ -40,7 +42,7 @@ function recognise(
     const found = inReadingOrder(follow(hearing, steps, guess, strayNats), strayNats)
     if (found.length === 0) continue
     const more = between(steps, found)
-      .filter((hole) => speechStepsIn(excerpt, hole) >= LEAST_SOUGHT_STEPS)
+      .filter((hole) => speechStepsIn(excerpt, hole) >= LEAST_HOLE_STEPS)
       .flatMap((hole) => {
         const before = found.findLast(({ end }) => end <= hole.start)
         return recognise(hearing, narrator, hole, [before ? guessAfter(script, before) : guess])

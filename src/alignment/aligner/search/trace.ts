@@ -19,7 +19,8 @@ const MID_SENTENCE_NATS = 6
 const JUMP_NATS = 3
 const JUMP_LENGTH_NATS = 3
 const BACKWARD_NATS = 12
-const FURTHEST_JUMP_SOUNDS = 3000
+/** While the text is being followed well, only jumps this short are tried. */
+const NEAR_JUMP_SOUNDS = 400
 
 const EXACT_BEAM_WIDTH = ticks(400)
 
@@ -44,7 +45,7 @@ interface Stray {
   origin: Junction
 }
 
-function cross(beam: Beam, junctions: Junction[], stray: Stray, isFirst: boolean): Crossing {
+function cross(beam: Beam, junctions: Junction[], stray: Stray): Crossing {
   const { scores } = beam
   const crossing: Crossing = { cameBackAt: [] }
   for (const junction of junctions) {
@@ -56,9 +57,10 @@ function cross(beam: Beam, junctions: Junction[], stray: Stray, isFirst: boolean
     crossing.leftFrom = junction.state
   }
   const cutoff = beam.cutoff(stray.score)
+  const reach = stray.score > beam.best ? Infinity : NEAR_JUMP_SOUNDS
   for (const junction of junctions) {
     const length = Math.abs(junction.distance - stray.origin.distance)
-    if (length > FURTHEST_JUMP_SOUNDS && !isFirst) continue
+    if (length > reach) continue
     const score = stray.score - jumpCost(stray.origin, junction) - junctionCost(junction)
     if (score < cutoff || score <= scores[junction.state]) continue
     scores[junction.state] = score
@@ -92,12 +94,11 @@ export function traceFreely(search: Search, expected: number, strayNats: number)
   const stray = { score: 0, origin }
   const strayFit = ticks(strayNats)
   const crossings = new Map<number, Crossing>()
-  cross(beam, junctions, stray, true)
+  cross(beam, junctions, stray)
   for (let step = steps.start; step < steps.end; step++) {
     beam.advance(fits, step, beam.cutoff(stray.score))
     if (excerpt.isSpeech[step]) stray.score += strayFit
-    if (excerpt.isBreak[step])
-      crossings.set(step - steps.start, cross(beam, junctions, stray, false))
+    if (excerpt.isBreak[step]) crossings.set(step - steps.start, cross(beam, junctions, stray))
   }
   const last = beam.best > stray.score ? beam.scores.indexOf(beam.best) : ASTRAY
   return traceBack(beam, sizeOf(steps), last < 0 ? ASTRAY : last, crossings)

@@ -23,6 +23,27 @@ const SOUNDS_PER_SIGN = 3
 /** Longer words are addresses or codes, and nobody says them letter for letter. */
 const MOST_SOUNDS = 60
 
+/** In the scripts of India, a consonant that no sign follows carries a vowel. */
+const INDIC_LETTER = /[\u0900-\u0d7f](?=\p{L})/gu
+const isIndicConsonant = (letter: string) => {
+  const place = letter.charCodeAt(0) % 0x80
+  return place >= 0x15 && place <= 0x39
+}
+
+/** An initial, a list's label or an abbreviation with no vowel is said as the letters' names. */
+const LETTER_NAMES = /^\P{L}*([B-DF-HJ-NP-TV-XZ]{1,5}|\p{Lo})\P{L}*$/u
+
+function inLatinLetters(word: string): string {
+  if (ROMAN_NUMERAL.test(word)) return UNSPELLED.repeat(2 * SOUNDS_PER_SIGN)
+  const voiced = word.replace(
+    INDIC_LETTER,
+    (letter) => letter + (isIndicConsonant(letter) ? 'a' : ''),
+  )
+  const latin = anyAscii(voiced).toLowerCase().replace(/['`?]/g, '')
+  const isNamed = LETTER_NAMES.test(word) && !/\p{M}/u.test(word)
+  return isNamed ? latin.replace(/[a-z]/g, `$&${UNSPELLED.repeat(2)}`) : latin
+}
+
 /** Leaves out the letters that English does not say. */
 const respellEnglish = (word: string) =>
   sayInEnglish(word)
@@ -35,8 +56,7 @@ const respellEnglish = (word: string) =>
 
 /** The indexes in SOUNDS that a written word is expected to be said with; at least one. */
 export function soundsOf(word: string, isEnglish: boolean): number[] {
-  const latin = ROMAN_NUMERAL.test(word) ? '##' : anyAscii(word).toLowerCase()
-  const plain = latin.replace(/['`?]/g, '')
+  const plain = inLatinLetters(word)
   const spelling = (isEnglish ? respellEnglish(plain) : plain)
     .replace(SPOKEN_SIGNS, UNSPELLED.repeat(SOUNDS_PER_SIGN))
     .replace(/ph/g, 'f')
