@@ -9,7 +9,7 @@ import { readingAhead } from '../audio/readAhead'
 import { answerCall, createCaller } from '../calls'
 import type { AppCalls, Ending } from '../protocol'
 import workerScript from './aligner.worker.generated'
-import { explainEnding, isHopeless } from './damage'
+import { explainEnding } from './explainEnding'
 import { openRemoteFile } from './remoteFile'
 
 const app = createCaller<AppCalls>((message) => postToApp(message))
@@ -33,9 +33,6 @@ async function run() {
       case 'assignment':
         return assignment
       case 'readAudio':
-        if (!assignment.resume && isHopeless(audio.health)) {
-          await app.call('end', { outcome: 'undecodable', cause: audio.health.cause })
-        }
         return readAudio(argument as TimeSpan)
       case 'end':
         return app.call('end', explainEnding(argument as Ending, audio.health))
