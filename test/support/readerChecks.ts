@@ -46,7 +46,7 @@ const BOOKS = {
 
 const WIDE_BLOCKS = buildEpub({
   sections: [
-    `<table id="wide"><tr>${'<td>unbreakable</td>'.repeat(12)}</tr></table>
+    `<table id="wide"><tr>${'<td>unbreakable</td>'.repeat(12)}<td>needle</td></tr></table>
     <table id="long" width="100%">${'<tr><td>a</td><td>b</td></tr>'.repeat(60)}</table>
     <pre id="code">${'call(argument);'.repeat(12)}</pre>
     <img id="picture" src="wide.svg" style="width: 2000px" alt=""/>`,
@@ -58,7 +58,7 @@ const WIDE_BLOCKS = buildEpub({
 export function checkReaderPage(engine: string, withView: WithView, { corpus = false } = {}) {
   const withProbe = (work: (run: Run) => Promise<void>) => probeIn(withView, work)
 
-  test(`in ${engine}, wide tables and code scroll sideways, and nothing else does`, () =>
+  test(`in ${engine}, wide tables and code alone scroll sideways, also to a passage in them`, () =>
     withProbe(async (run) => {
       for (const flow of FLOWS) {
         expect(await run(WIDE_BLOCKS, `measureBlocks("${flow}")`)).toEqual([
@@ -67,6 +67,10 @@ export function checkReaderPage(engine: string, withView: WithView, { corpus = f
           { id: 'code', fits: true, scrolls: true },
           { id: 'picture', fits: true, scrolls: false },
         ])
+        const lastCell = 'epubcfi(/6/2!/4/2/2/26/1:0)'
+        expect(await run(WIDE_BLOCKS, `wordsAfterJump("${lastCell}", "${flow}")`)).toContain(
+          'needle',
+        )
       }
     }))
 

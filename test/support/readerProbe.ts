@@ -123,6 +123,12 @@ const probe = {
     }))
   },
 
+  async wordsAfterJump(passage: string, flow: ReaderPrefs['flow']) {
+    const { reader, after, words } = await open({ flow })
+    await after(messages.placeChanged, () => reader.jump({ passage }))
+    return words()
+  },
+
   async touchHostileBook() {
     const { after, sections, words } = await open()
     const [inner] = sections()

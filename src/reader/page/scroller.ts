@@ -86,6 +86,7 @@ export function createScroller(element: HTMLElement, initial: Track) {
   return {
     offset,
     setTrack,
+    isPaged: () => track.isPaged,
     /** Scroll events come a frame late; this takes note of any that are due. */
     noticeUser,
     /** Takes the present offset as ours: a change of layout has moved it, not the user. */

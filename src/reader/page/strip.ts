@@ -1,5 +1,6 @@
 import { formatCfi, parseCfi, type CfiPoint } from '@/epub/cfi'
 import type { Epub } from '@/epub/openEpub'
+import { elementAt, type DomPoint } from './dom'
 import { boundaryPoint, cfiPointOf, domPointOf, rangeBetween } from './domCfi'
 import { openFrame, type Frame } from './frame'
 import { firstPointShown, lineRectsOf, rectAt, type Span } from './geometry'
@@ -15,6 +16,12 @@ export interface StripOptions {
   /** Styles a section and listens to it, before it is measured. */
   prepare(frame: Frame): Promise<void>
 }
+
+const wideBlockAround = ({ node }: DomPoint) => elementAt(node)?.closest('[data-wide]')
+
+/** How far a box must scroll to hold a stretch, or its start when it is too long. */
+const overhang = (start: number, end: number, boxStart: number, boxEnd: number) =>
+  Math.min(start - boxStart, Math.max(0, end - boxEnd))
 
 export type Strip = ReturnType<typeof createStrip>
 
@@ -78,8 +85,25 @@ export function createStrip({ epub, textOf, element, scroller, prepare }: StripO
       if (!frame) return undefined
       const whole = spanOfFrame(frame)
       if (frame.isFixed || point.steps.length <= frame.root.steps.length) return whole
-      const rect = rectAt(frame.root.element, domPointOf(frame.root, point))
+      const at = domPointOf(frame.root, point)
+      // What overflows a wide block is on that block's page, wherever it is scrolled to.
+      const block = scroller.isPaged() ? wideBlockAround(at) : undefined
+      const rect = block?.getBoundingClientRect() ?? rectAt(frame.root.element, at)
       return rect ? spanIn(frame, rect) : { start: whole.end - 2, end: whole.end }
+    },
+
+    /** Scrolls the wide table or code that holds a place, if one does, until the place shows. */
+    uncover(point: CfiPoint) {
+      const root = frameAt(point.spineIndex)?.root
+      const at = root && domPointOf(root, point)
+      const block = at && wideBlockAround(at)
+      const line = block && rectAt(root.element, at)
+      if (!line) return
+      const box = block.getBoundingClientRect()
+      block.scrollBy(
+        overhang(line.left, line.right, box.left, box.right),
+        overhang(line.top, line.bottom, box.top, box.bottom),
+      )
     },
 
     linesOf(range: Range): Span[] {

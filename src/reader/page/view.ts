@@ -161,6 +161,7 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
         strip.frames().forEach(strip.remove)
         add(frame)
       }
+      strip.uncover(point)
       const isStart = point.steps.length <= frame.root.steps.length
       anchor = { point, startPx: isStart ? 0 : isPassage ? screen() * PASSAGE_AT : TOP_GAP_PX }
       hasMoved = false
@@ -174,6 +175,7 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
   async function reveal(cfi: string) {
     const point = parseCfi(cfi)?.start
     if (!point || !anchor || point.spineIndex >= epub.spine.length) return
+    strip.uncover(point)
     const first = strip.spanOfPoint(point)
     if (!first) return show(point, true)
     const range = strip.rangeOf(cfi)
