@@ -21,6 +21,8 @@ jest.mock('react-native-webview/src/NativeRNCWebViewModule', () => ({
   __esModule: true,
   default: { shouldStartLoadWithLockIdentifier: (allowed) => mockDecide(allowed) },
 }))
+// Metro bundles the web view's source, where Jest would take its compiled copy.
+jest.mock('react-native-webview', () => require('react-native-webview/src/index'))
 jest.mock('@/platform/ids', () => require('@test/fakes/ids'))
 
 const PLACE = { cfi: 'epubcfi(/6/8!/4/10/1:7)', fraction: 0.4 }
