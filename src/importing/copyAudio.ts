@@ -32,13 +32,15 @@ export async function copyAudio(copies: readonly Copy[], { signal, onProgress }:
   async function pump(picked: PickedFile, source: ByteSource, sink?: ByteSink) {
     if (picked.size > 0 && source.size !== picked.size) throw changed(picked)
     let block = await source.read(0, HASH_BLOCK_BYTES)
+    let spare: Uint8Array | undefined
     for (let offset = 0; offset < source.size;) {
       stopIfCancelled(signal)
       const { length } = block
       if (length < Math.min(HASH_BLOCK_BYTES, source.size - offset)) throw changed(picked)
       offset += length
-      const next = offset < source.size ? source.read(offset, HASH_BLOCK_BYTES) : undefined
+      const next = offset < source.size ? source.read(offset, HASH_BLOCK_BYTES, spare) : undefined
       await allFinished([next, sink?.write(block), hasher.add(block)])
+      spare = block
       block = (await next) ?? block
       onProgress?.((done += length), total)
     }

@@ -1,8 +1,11 @@
 /** Random access to a file that may be far larger than memory. */
 export interface ByteSource {
   readonly size: number
-  /** Gives fewer bytes than asked only at the end of the file. */
-  read(offset: number, length: number): Promise<Uint8Array>
+  /**
+   * Gives fewer bytes than asked only at the end of the file. `spare` is the result of an earlier
+   * read that the caller is done with, and whose memory the source may take over.
+   */
+  read(offset: number, length: number, spare?: Uint8Array): Promise<Uint8Array>
   close(): void
 }
 

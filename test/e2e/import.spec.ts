@@ -240,3 +240,25 @@ test('a corpus EPUB with its own narration imports alone, and plays', async ({ p
   expect(await readRecords(page, 'companion')).toHaveLength(1)
   await expectToPlay(page, () => button(page, 'Play').click())
 })
+
+test('a file of several blocks is stored and hashed byte for byte', async ({ page }) => {
+  const file = buildAudio({ seconds: 4500 })
+  const id = await importBook(page, { audio: [file] })
+  const bytes = readFileSync(file)
+  const sha256 = (part: Buffer) => createHash('sha256').update(part).digest()
+  const blockBytes = 4 * 2 ** 20
+  const blocks = Array.from({ length: Math.ceil(bytes.length / blockBytes) }, (_, index) =>
+    bytes.subarray(index * blockBytes, (index + 1) * blockBytes),
+  )
+  expect(blocks.length).toBeGreaterThan(3)
+  const [book] = await readRecords(page, 'book')
+  expect(book.audioHash).toBe(sha256(Buffer.concat(blocks.map(sha256))).toString('hex'))
+
+  const storedDigest = await page.evaluate(async (id) => {
+    let folder = await navigator.storage.getDirectory()
+    for (const name of ['books', id, 'audio']) folder = await folder.getDirectoryHandle(name)
+    const stored = await (await folder.getFileHandle('1.m4b')).getFile()
+    return [...new Uint8Array(await crypto.subtle.digest('SHA-256', await stored.arrayBuffer()))]
+  }, id)
+  expect(Buffer.from(storedDigest)).toEqual(sha256(bytes))
+})
