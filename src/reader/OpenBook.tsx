@@ -16,6 +16,7 @@ import { COLUMN_DP, space } from '@/ui/tokens'
 import { BookPage } from './BookPage'
 import { DisplaySheet } from './display/DisplaySheet'
 import { useReaderColors } from './display/useReaderColors'
+import { useReaderDisplay } from './display/useReaderDisplay'
 import { ContentsSheet } from './parts/ContentsSheet'
 import { Controls } from './parts/Controls'
 import { Links } from './parts/Links'
@@ -52,6 +53,7 @@ export function OpenBook({
   )
   const bars = useBars(reader, isListening)
   const [sheet, setSheet] = useState<SheetName>()
+  useReaderDisplay(reader, sheet === 'display')
   const sheetProps = (name: SheetName) => ({
     open: sheet === name,
     onClose: () => setSheet(undefined),

@@ -9,7 +9,6 @@ import { narrationCfi } from '@/readalong/narrationCfi'
 import { createReader, type Reader } from './createReader'
 import { readerPrefs } from './display/readerPrefs'
 import { useReaderColors } from './display/useReaderColors'
-import { useReaderDisplay } from './display/useReaderDisplay'
 import { markNoted, setLayout, type Target } from './messages'
 import { readingPlaces, savedTarget } from './readingPlaces'
 
@@ -68,12 +67,11 @@ export function useOpenBook(opening: Opening): Reader {
     [reader, noted],
   )
 
-  const isStyled = useReaderDisplay(reader)
   const { value: target, failure } = useLoad(reader, () => firstTarget(reader, opening))
   useEffect(() => {
     if (failure) reader.shown.set(failure)
-    else if (isStyled && target) reader.open(target)
-  }, [reader, isStyled, target, failure])
+    else if (target) reader.open(target)
+  }, [reader, target, failure])
 
   return reader
 }

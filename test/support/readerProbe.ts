@@ -3,7 +3,7 @@ import epubjs from '@epubjs-react-native/core/lib/module/epubjs'
 import { bytesSource } from '@/lib/bytes'
 import type { Message } from '@/reader/channel'
 import { createReader } from '@/reader/createReader'
-import { setFont, setStyle } from '@/reader/display/messages'
+import { setStyle } from '@/reader/display/messages'
 import { DEFAULT_PREFS, type ReaderPrefs } from '@/reader/display/prefs'
 import * as messages from '@/reader/messages'
 import pageScript from '@/reader/page/reader.page.generated'
@@ -43,7 +43,6 @@ async function open(prefs: Partial<ReaderPrefs> = {}) {
     reader.keep(messages.setLayout, { ...all, pageColor: '#f1e6d1' })
   }
   style({})
-  reader.keep(setFont, null)
   reader.open({ fraction: 0 })
   const shown = await until('the book shows', reader.shown.get)
   if (shown instanceof Error) throw new Error(`${shown.message} ${shown.detail}`)

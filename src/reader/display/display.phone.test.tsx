@@ -4,17 +4,13 @@ import { unattendedFailures } from '@/lib/failure'
 import { fileBase64 } from '@/platform/fileBase64'
 import { createChannel } from '../channel'
 import type { ReaderHandle } from '../readerHandle'
-import { fontRefused, setFont, setStyle } from './messages'
+import { addFont, fontRefused, setStyle } from './messages'
 import { DEFAULT_PREFS } from './prefs'
 import { readerPrefs } from './readerPrefs'
 import { ReadingSettingsScreen } from './ReadingSettingsScreen'
 import { useReaderDisplay } from './useReaderDisplay'
 
 jest.mock('expo-router', () => ({ router: { push: jest.fn() } }))
-jest.mock('react-native-worklets', () => ({
-  ...jest.requireActual('react-native-worklets'),
-  getUIRuntimeHolder: () => ({}),
-}))
 jest.mock('@/platform/fileBase64', () => ({ fileBase64: jest.fn(async (uri) => btoa(uri)) }))
 jest.mock('expo-asset', () => ({
   Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///face' }) }) },
@@ -27,10 +23,10 @@ async function openReader() {
   const { channel, receive } = createChannel(() => {})
   const keep = jest.fn()
   const reader: ReaderHandle = { ...channel, keep, bookId: 'book', onBrowse: () => () => {} }
-  const { result } = await renderHook(() => useReaderDisplay(reader))
-  await waitFor(() => expect(result.current).toBe(true))
+  await renderHook(() => useReaderDisplay(reader, false))
   const kept = (message: unknown) =>
     keep.mock.calls.filter(([sent]) => sent === message).map(([, payload]) => payload)
+  await waitFor(() => expect(kept(addFont)).not.toEqual([]))
   return { kept, receive }
 }
 
@@ -38,7 +34,7 @@ test('the page gets four faces from local files, and not again when the size cha
   const { kept } = await openReader()
   await act(() => readerPrefs.update({ sizePt: 30 }))
   expect(kept(setStyle).at(-1).prefs.sizePt).toBe(30)
-  const [font, ...later] = kept(setFont)
+  const [font, ...later] = kept(addFont)
   expect(later).toEqual([])
   expect(font.faces.map(({ weight, style, base64 }) => [weight, style, atob(base64)])).toEqual([
     ['400', 'normal', 'file:///face'],

@@ -1,16 +1,17 @@
 import { fromBase64 } from '@/lib/base64'
 import type { ReaderPage, Section } from '../../page/readerPage'
-import { fontRefused, setFont, setStyle, type PageFont } from '../messages'
+import { addFont, fontRefused, setStyle, type PageFont } from '../messages'
 import { DEFAULT_PREFS } from '../prefs'
 import { readerColors } from '../readerColors'
 import { layered } from './css'
 import { prepareText, type PreparedText } from './prepareText'
 import { dimFilter, highlightRules, textRules, type Look } from './sheets'
 
-const XHTML = 'http://www.w3.org/1999/xhtml'
+const NO_FACES: FontFace[] = []
 
 interface Styled {
-  sheet: Element
+  sheet: HTMLStyleElement
+  rules: string[]
   /** Missing for a fixed layout, which keeps the publisher's style. */
   text?: PreparedText
   faces: FontFace[]
@@ -18,10 +19,24 @@ interface Styled {
 
 function startStyling({ document, isFixed }: Section): Styled {
   const text = isFixed ? undefined : prepareText(document)
-  const sheet = document.createElementNS(XHTML, 'style')
-  if (document.head) document.head.prepend(sheet)
-  else document.documentElement.append(sheet)
-  return { sheet, text, faces: [] }
+  const sheet = document.createElement('style')
+  document.head.prepend(sheet)
+  return { sheet, rules: [], text, faces: NO_FACES }
+}
+
+/** A new sheet makes the engine shape all text again, so a few changed rules are swapped in place. */
+function setRules(state: Styled, rules: string[]) {
+  const layer = state.sheet.sheet?.cssRules[0] as CSSLayerBlockRule | undefined
+  const selectorOf = (rule: string) => rule.slice(0, rule.indexOf('{'))
+  const isAlike =
+    layer?.cssRules.length === rules.length &&
+    rules.every((rule, index) => selectorOf(rule) === selectorOf(state.rules[index] ?? ''))
+  if (!isAlike) state.sheet.textContent = layered(rules)
+  for (const [index, rule] of isAlike ? rules.entries() : []) {
+    if (rule === state.rules[index]) continue
+    ;(layer?.cssRules[index] as CSSStyleRule).style.cssText = rule.slice(rule.indexOf('{') + 1, -1)
+  }
+  state.rules = rules
 }
 
 /** A font is taken only once all its faces have loaded, so text is never drawn in a stand-in. */
@@ -36,17 +51,17 @@ const loadFaces = ({ family, faces }: PageFont) =>
 export function installDisplay(page: ReaderPage): void {
   const styled = new WeakMap<Document, Styled>()
   let look: Look = { prefs: DEFAULT_PREFS, colors: readerColors(DEFAULT_PREFS, false) }
-  let faces: FontFace[] = []
-  // People go back and forth to compare fonts, and a face is slow to parse.
-  const loadedFaces = new Map<string, FontFace[]>()
-  let fontChange = Promise.resolve()
+  let faces = NO_FACES
+  const fonts = new Map<string, Look['font'] & { faces: FontFace[] }>()
+  let wanted: (Omit<Look, 'font'> & { family?: string }) | undefined
+  let allowText: () => void
+  const hasStyle = new Promise<void>((resolve) => (allowText = resolve))
 
   function apply({ document }: Section) {
     const state = styled.get(document)
     if (!state) return
-    const { sheet, text } = state
-    const css = layered([...highlightRules(look), ...(text ? textRules(look, text) : [])])
-    if (sheet.textContent !== css) sheet.textContent = css
+    const { text } = state
+    setRules(state, [...highlightRules(look), ...(text ? textRules(look, text) : [])])
     if (!text) {
       const frame = document.defaultView?.frameElement as HTMLElement | null
       frame?.style.setProperty('filter', dimFilter(look.prefs))
@@ -57,33 +72,32 @@ export function installDisplay(page: ReaderPage): void {
     }
   }
 
-  const restyle = () =>
-    page.reflow(async () => {
-      page.sections().forEach(apply)
-      await Promise.all(page.sections().map(({ document }) => document.fonts.ready))
-    })
-
-  async function changeFont(font: PageFont | null) {
-    try {
-      faces = font ? (loadedFaces.get(font.family) ?? (await loadFaces(font))) : []
-    } catch (error) {
-      return page.send(fontRefused, String(error))
-    }
-    if (font) loadedFaces.set(font.family, faces)
-    look = { ...look, font: font ? { family: font.family, fallback: font.fallback } : undefined }
-    await restyle()
+  /** Style and font change together, so that the text is laid out only once. */
+  function restyle() {
+    const font = fonts.get(wanted?.family ?? '')
+    if (!wanted || (wanted.family && !font)) return
+    look = { ...wanted, font }
+    faces = font?.faces ?? NO_FACES
+    allowText()
+    void page.reflow(() => page.sections().forEach(apply))
   }
 
   page.onSection(async (section) => {
     styled.set(section.document, startStyling(section))
-    await fontChange
+    await hasStyle
     apply(section)
   })
-  page.on(setFont, (font) => {
-    fontChange = fontChange.then(() => changeFont(font))
+  page.on(addFont, async (font) => {
+    const { family, fallback } = font
+    const loaded = await loadFaces(font).catch((error) => {
+      if (family === wanted?.family) page.send(fontRefused, String(error))
+      return NO_FACES
+    })
+    fonts.set(family, { family, fallback, faces: loaded })
+    if (family === wanted?.family) restyle()
   })
-  page.on(setStyle, ({ prefs, systemIsDark }) => {
-    look = { ...look, prefs, colors: readerColors(prefs, systemIsDark) }
-    void restyle()
+  page.on(setStyle, ({ prefs, systemIsDark, family }) => {
+    wanted = { prefs, colors: readerColors(prefs, systemIsDark), family }
+    restyle()
   })
 }

@@ -55,13 +55,13 @@ function pageRules({ prefs, colors }: Look, { pseudoSelectors }: PreparedText): 
     rule(':where(body, body *)', '-webkit-text-fill-color:currentcolor'),
     rule(':where(math, math *)', 'color:inherit'),
     rule('img, svg:not(svg svg)', `filter:${dimFilter(prefs)}`),
-    ...(colors.isDark
-      ? [
-          // An SVG around one picture is a cover, and has no clear parts of its own.
-          rule('img, svg:not(:has(image))', `background-color:${colors.paper}`, 'color:#000'),
-          rule(TEXT, `border-color:${colors.secondary}`),
-        ]
-      : []),
+    // An SVG around one picture is a cover, and has no clear parts of its own.
+    rule(
+      'img, svg:not(:has(image))',
+      colors.isDark && `background-color:${colors.paper}`,
+      colors.isDark && 'color:#000',
+    ),
+    rule(TEXT, colors.isDark && `border-color:${colors.secondary}`),
     ...pseudoSelectors.map((selector) =>
       rule(selector, 'color:inherit', 'background-color:initial'),
     ),
