@@ -50,6 +50,8 @@ export function feedNarration(
 
   async function load(ms: number) {
     const loadedRevision = revision
+    // After a seek or a pin, the old estimate must not pull the text back meanwhile.
+    reader.keep(setEstimate, null)
     const near = await source.markersNear(ms, CUES_BEHIND, CUES_AHEAD)
     const estimate = near.isCovered ? null : await source.estimatePlace(ms)
     if (isStopped) return
