@@ -4,6 +4,7 @@ import { cfiOfSpan, spanOfCfi, type SectionText, type Span } from '@/epub/sectio
 import { readSectionText } from '@/epub/sentences'
 import { Failure } from '@/lib/failure'
 import { lastIndexWhere } from '@/lib/numbers'
+import { createPacer } from '@/lib/pacer'
 import { fold } from '@/lib/text'
 import type { Marker } from './model'
 
@@ -57,11 +58,11 @@ async function placeAll(epub: Epub, markers: Marker[]): Promise<Placed[]> {
     bySection[parseCfi(marker.cfi)?.start.spineIndex ?? -1]?.push(marker)
   }
   const placed: Placed[][] = []
+  const pace = createPacer()
   for (const [spineIndex, own] of bySection.entries()) {
     if (own.length === 0) continue
     placed.push(placeIn(await readSectionText(epub, spineIndex), spineIndex, own))
-    // Lets the screen draw between two sections.
-    await new Promise((resolve) => setTimeout(resolve))
+    await pace()
   }
   return placed.flat().sort((a, b) => a.marker.startMs - b.marker.startMs)
 }

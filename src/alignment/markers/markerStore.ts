@@ -111,12 +111,6 @@ export const replaceMarkersBetween = (
     }
   })
 
-export const removeMarkers = (bookId: string) =>
-  inTurn(async () => {
-    await removeMarkerFiles(bookId)
-    markersChanged.emit(bookId)
-  })
-
 /** Removes the markers of an EPUB that is no longer attached. */
 export const removeOutdatedMarkers = (bookId: string) =>
   inTurn(async () => {

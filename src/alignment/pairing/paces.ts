@@ -10,6 +10,8 @@ const PACE_RANGE = 1.5
 const ODD_PACE_COST = 3
 /** Paces this close give the same pairing. */
 const SAME_PACE = 0.05
+/** Further paces are tried until this many chapters have been searched, which bounds the wait. */
+const MAX_CHAPTERS_SEARCHED = 1500
 /** What a chapter costs when lengths are ignored: more when they look like real speech. */
 const BLIND_COST = 0.8
 const BLIND_COST_OF_SPEECH = 2.5
@@ -46,6 +48,7 @@ export function findBestPairing(
   function tryPace(msPerChar: number | undefined) {
     if (!msPerChar || !Number.isFinite(msPerChar)) return
     if (tried.some((pace) => distance(pace, msPerChar) < SAME_PACE)) return
+    if (tried.length > 1 && tried.length * costs.durationsMs.length > MAX_CHAPTERS_SEARCHED) return
     const isOdd = !isSpeakingPace(msPerChar, paces.speaking)
     if (isOdd && isWholeBook) return
     tried.push(msPerChar)

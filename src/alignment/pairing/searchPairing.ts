@@ -5,7 +5,10 @@ import type { TextUnit } from './textUnits'
 
 /** A path that costs this much more than the best one so far is given up. */
 const BEAM_COST = 18
-const MAX_PATHS = 120
+/** The first chapters must find their place in the whole book; later ones only keep it. */
+const OPENING_CHAPTERS = 8
+const MAX_OPENING_PATHS = 120
+const MAX_PATHS = 16
 /** Every path may pass over this much unread text; only the best one looks further. */
 const NEAR_GAP_COST = 4.5
 const MAX_NEAR_GAP_UNITS = 12
@@ -124,7 +127,8 @@ export function searchPairing(
 
   for (let chapter = 0; chapter < chapterCount; chapter++) {
     const all = cheapestFirst(rows[chapter].values())
-    const paths = all.slice(0, MAX_PATHS).filter((path) => path.cost <= all[0].cost + BEAM_COST)
+    const width = chapter < OPENING_CHAPTERS ? MAX_OPENING_PATHS : MAX_PATHS
+    const paths = all.slice(0, width).filter((path) => path.cost <= all[0].cost + BEAM_COST)
     rows[chapter].clear()
     for (const path of startsOf(chapter, paths)) extend(path, chapter)
     if (typeof fixed.get(chapter) === 'number') continue
