@@ -60,7 +60,8 @@ function Running() {
     <>
       <Services />
       <BottomSheetModalProvider>
-        <View style={{ flex: 1 }} {...(isCovered && overlay.coveredProps)}>
+        {/* A phone would make this view only while it is hidden, and move every screen each time. */}
+        <View collapsable={false} style={{ flex: 1 }} {...(isCovered && overlay.coveredProps)}>
           <Screens />
         </View>
       </BottomSheetModalProvider>
