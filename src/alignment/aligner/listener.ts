@@ -17,7 +17,7 @@ const LEAST_HOLE_STEPS = 60
 const LEAST_SOUGHT_STEPS = 250
 const SOUGHT_STEPS = 1400
 /** This much speech that a known narrator cannot account for may be a new narrator. */
-const LEAST_LESSON_STEPS = 1500
+const LEAST_LESSON_STEPS = 2200
 const LESSON_STEPS = 4500
 
 const byStart = (a: Range, b: Range) => a.start - b.start
