@@ -21,7 +21,7 @@ export interface Guess {
   position: number
 }
 
-export const USUAL_STEPS_PER_SOUND = 4
+const USUAL_STEPS_PER_SOUND = 4
 const FEWEST_STEPS_PER_SOUND = 2.4
 const SOUNDS_BEHIND = 1000
 const SOUNDS_AHEAD = 3000

@@ -23,19 +23,22 @@ const REMEMBERED_STEPS = 20_000
 /** With the seed alone, any text scores above this, so the search keeps to the text. */
 const LENIENT_STRAY_NATS = -1.15
 const MOST_ROUNDS = 5
+/** Practice ends once a round gains less than this a step. */
 const SETTLED_NATS = 0.04
 /** A sentence this far under the rest is not learned from. */
 const POOR_SENTENCE_NATS = 0.25
 const DECOY_MARGIN_SENTENCES = 500
 /** Practice lifts even the wrong text to about this score a step. */
 const HOPELESS_NATS = -0.27
+/** Of the places tried with the seed, only the best are practised. */
 const MOST_STARTS = 2
 const LOCATED_STEPS = 2000
 /** A text must beat its own words in reverse by this much a step, once both have been learned. */
 const LEAST_MARGIN_NATS = 0.3
+/** This share of a lesson's speech must follow the text, at this much above chance. */
 const CLEAR_MARGIN_NATS = 0.15
 const LEAST_SHARE = 0.3
-/** Learning a wrong text by heart gains up to about half of this. */
+/** Learning a wrong text by heart gains up to about 300 nats. */
 const PROOF_NATS = 480
 /** Less will do when the seed, which has learned nothing by heart, scores the text this well. */
 const EASY_PROOF_NATS = 120

@@ -16,7 +16,7 @@ export interface Part extends DoneSpan {
   markers: Marker[]
 }
 
-/** The first excerpt is short, so that the reader has something to follow within seconds. */
+/** Excerpts are short until a narrator is known, so that the reader has something to follow within seconds. */
 const FIRST_EXCERPT_MS = 120_000
 const EXCERPT_MS = 300_000
 /** A last excerpt shorter than this is joined to the one before. */

@@ -7,7 +7,7 @@ import type { Chain } from './chain'
 // Unbundled, each use of an import is a call, which is too slow for the loops below.
 const { GROUP_SIZE, MOVE_COUNT } = layout
 
-export const DEAD = -(2 ** 29)
+const DEAD = -(2 ** 29)
 /** States that fall this far behind the best are dropped. */
 const WIDEST_BEAM = ticks(60)
 /** While more groups than this are live, as when the text is wrong, the beam closes in. */

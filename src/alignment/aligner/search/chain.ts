@@ -37,7 +37,7 @@ const SKIP_SOUND = ticks(-5)
 /** By the ending that the silent state follows. */
 const START_PAUSE = [NEVER, ticks(-3.5), ticks(-0.7), ticks(-0.3)]
 const HOLD_PAUSE = [NEVER, ticks(-0.2), ticks(-0.05), 0]
-const OMIT_PAUSE = [NEVER, ticks(-0.6), ticks(-1.4), ticks(-4)]
+const OMIT_PAUSE = [NEVER, ticks(-0.6), ticks(-1.4), ticks(-8)]
 /** Text without punctuation gets a junction this often. */
 const JUNCTION_SPACING_SOUNDS = 150
 
