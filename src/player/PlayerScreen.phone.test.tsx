@@ -12,10 +12,6 @@ jest.mock('./player', () => {
   const rig = createRig({ a: HOUR_BOOK, b: HOUR_BOOK })
   return { player: rig.player, rig }
 })
-jest.mock('react-native-worklets', () => ({
-  ...jest.requireActual('react-native-worklets'),
-  getUIRuntimeHolder: () => ({}),
-}))
 jest.mock('expo-router', () => ({ useFocusEffect() {}, useIsFocused: () => true }))
 jest.mock('@/ui/Text', () => {
   const { Text } = jest.requireActual('@/ui/Text')

@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { CompactTransport } from '@/player/CompactTransport'
 import { BackToNarration } from '@/readalong/BackToNarration'
@@ -16,6 +16,9 @@ import { PositionBar } from './PositionBar'
 import { useMessage } from './useMessage'
 import { WayBack } from './WayBack'
 
+/** A phone on its side has no height to spare. */
+const SHORT_SCREEN_DP = 480
+
 interface Props {
   reader: Reader
   book: ShownBook
@@ -30,6 +33,7 @@ export function Controls({ reader, book, narration, visible }: Props) {
   const [passage, setPassage] = useState<(Passage & { isLow: boolean }) | null>(null)
   useMessage(reader, passageChosen, setPassage)
   const isBesidePlayer = useIsBesidePlayer(reader.bookId)
+  const isShort = useWindowDimensions().height < SHORT_SCREEN_DP
   const passageBar = passage && <PassageBar reader={reader} passage={passage} />
   return (
     <View style={[styles.layer, { top: top + TARGET_DP }]}>
@@ -48,8 +52,12 @@ export function Controls({ reader, book, narration, visible }: Props) {
         >
           <View style={styles.column}>
             <PositionBar reader={reader} book={book} visible={visible} />
-            {visible && <SentenceControls narration={narration} />}
-            {visible && !isBesidePlayer && <CompactTransport bookId={reader.bookId} />}
+            {visible && (
+              <View style={isShort && styles.oneRow}>
+                <SentenceControls narration={narration} />
+                {!isBesidePlayer && <CompactTransport bookId={reader.bookId} />}
+              </View>
+            )}
           </View>
         </View>
       </View>
@@ -70,5 +78,6 @@ const useStyles = themedStyles((colors) => ({
   pills: { alignItems: 'center', gap: space.sm, padding: space.sm, pointerEvents: 'box-none' },
   bar: { backgroundColor: colors.page },
   raised: { borderTopWidth: 1, borderTopColor: colors.border },
+  oneRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
   column: { width: '100%', maxWidth: COLUMN_DP + 2 * space.xl, alignSelf: 'center' },
 }))
