@@ -25,7 +25,14 @@ module.exports = [
     files: ['{app,src,cli}/**'],
     rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
   },
-  { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      // Metro finds an asset through require().
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(ttf|otf|m4b|epub)$'] }],
+    },
+  },
   forbid(['src/**'], ['**/app/**', '@test/*'], 'Source imports neither routes nor tests.'),
   forbid(
     ['src/{ui,lib,platform,storage}/**'],
