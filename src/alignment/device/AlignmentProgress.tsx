@@ -7,7 +7,6 @@ import { useStore } from '@/lib/useStore'
 import { books } from '@/library/books'
 import { useRecord } from '@/storage/useCollection'
 import { Button } from '@/ui/Button'
-import { IconButton } from '@/ui/IconButton'
 import { ProgressBar } from '@/ui/ProgressBar'
 import { Text } from '@/ui/Text'
 import { space } from '@/ui/tokens'
@@ -16,10 +15,11 @@ import { describeJob } from './describeJob'
 import { running } from './jobs'
 import { useAlignmentJob } from './useAlignmentJob'
 
+/** Words, since the icons would be taken for the player's. */
 const CONTROLS = {
-  queued: { icon: 'pause', label: 'Pause aligning', act: pauseAlignment },
-  paused: { icon: 'play-arrow', label: 'Resume aligning', act: startAlignment },
-  stopped: { icon: 'refresh', label: 'Try aligning again', act: startAlignment },
+  queued: { word: 'Pause', label: 'Pause aligning', act: pauseAlignment },
+  paused: { word: 'Resume', label: 'Resume aligning', act: startAlignment },
+  stopped: { word: 'Retry', label: 'Retry aligning', act: startAlignment },
 } as const
 
 function KeepAwake() {
@@ -54,7 +54,7 @@ export function AlignmentProgress({ bookId, compact }: Props) {
   }
 
   const { title, help, fraction } = describeJob(job, book, atWork)
-  const { icon, label, act } = CONTROLS[job.state]
+  const { word, label, act } = CONTROLS[job.state]
   const isQueued = job.state === 'queued'
   return (
     <View style={styles.row}>
@@ -69,14 +69,14 @@ export function AlignmentProgress({ bookId, compact }: Props) {
           height={compact ? 2 : 5}
           color={isQueued ? 'gold' : 'hint'}
         />
-        <Text variant={compact ? 'small' : 'detail'} color="secondary" fitted={compact}>
+        <Text variant={compact ? 'small' : 'detail'} color="secondary">
           {help}
         </Text>
       </View>
-      <IconButton
-        icon={icon}
+      <Button
+        kind={compact ? 'plain' : 'outlined'}
+        title={word}
         label={label}
-        bare={compact}
         onPress={() => inBackground(act(bookId))}
       />
     </View>
