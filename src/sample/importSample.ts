@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- Metro finds assets by require() */
 import { Asset } from 'expo-asset'
 import { startAlignment } from '@/alignment/device/alignment'
 import { importFiles } from '@/importing/importFiles'

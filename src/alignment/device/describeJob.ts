@@ -5,7 +5,7 @@ import type { Job, Running } from './jobs'
 const KEEP_OPEN = 'Keep the app open.'
 
 function timeLeft(ms: number) {
-  return ms < 60_000 ? 'Under a minute left.' : `About ${formatLength(ms)} left.`
+  return ms < 60_000 ? 'Under 1 min left.' : `About ${formatLength(ms)} left.`
 }
 
 /** What to tell the user of a job that has not finished. */
