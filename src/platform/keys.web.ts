@@ -10,3 +10,5 @@ export const onKeys: OnKeys = (handlers) => ({
     handler()
   },
 })
+
+export const scrolledByKeys = { tabIndex: 0 }

@@ -11,6 +11,8 @@ import { themedStyles } from './theme'
 import { radius, space } from './tokens'
 import { useOverlay } from './useOverlay'
 
+const { takeFocus } = overlay
+
 export function ConfirmHost() {
   const question = useStore(openQuestion)
   return question ? <Dialog {...question} /> : null
@@ -25,13 +27,7 @@ function Dialog(question: Question & { answer(yes: boolean): void }) {
       entering={FadeIn.duration(durationsMs.quick)}
       style={[StyleSheet.absoluteFill, styles.scrim]}
     >
-      <View
-        ref={overlay.takeFocus}
-        role="alertdialog"
-        aria-modal
-        aria-label={title}
-        style={styles.dialog}
-      >
+      <View ref={takeFocus} role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.words}>
           <Text variant="heading">{title}</Text>
           {detail ? <Text color="secondary">{detail}</Text> : null}

@@ -26,7 +26,9 @@ export function Row(props: RowProps) {
     <View style={styles.line}>
       {leading ?? (icon && <Icon name={icon} color={danger ? 'accentText' : 'secondary'} />)}
       <View style={styles.words}>
-        <Text color={danger ? 'accentText' : 'text'}>{title}</Text>
+        <Text color={danger ? 'accentText' : 'text'} numberOfLines={3}>
+          {title}
+        </Text>
         {help ? (
           <Text variant="small" color="secondary">
             {help}

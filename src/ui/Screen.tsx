@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { scrolledByKeys } from '@/platform/keys'
 import { Halo } from './Halo'
 import { Header, type HeaderProps } from './Header'
 import { useLayout } from './layout'
@@ -39,6 +40,7 @@ export function Screen({ haloHue, scrolls = true, wide, footer, children, ...hea
         </View>
         {scrolls ? (
           <ScrollView
+            {...scrolledByKeys}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, { flexGrow: 1, gap: space.md, paddingBottom: bottom }]}
           >

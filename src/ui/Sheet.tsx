@@ -1,6 +1,7 @@
 import {
   BottomSheetModal,
   BottomSheetScrollView,
+  useBottomSheet,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet'
 import { useIsFocused } from 'expo-router'
@@ -15,6 +16,8 @@ import { Text } from './Text'
 import { themedStyles } from './theme'
 import { COLUMN_DP, radius, space } from './tokens'
 import { useOverlay } from './useOverlay'
+
+const { takeFocus } = overlay
 
 interface Props {
   open: boolean
@@ -33,8 +36,15 @@ interface Props {
 export function Sheet({ open, ...props }: Props) {
   const wanted = useIsFocused() && open
   const [mounted, setMounted] = useState(wanted)
+  const [timesGone, setTimesGone] = useState(0)
   if (wanted && !mounted) setMounted(true)
-  return mounted && <Presented {...props} open={wanted} onGone={() => setMounted(false)} />
+
+  // A sheet that is wanted again on its way out comes back as a new one.
+  function onGone() {
+    setMounted(false)
+    setTimesGone((times) => times + 1)
+  }
+  return mounted && <Presented key={timesGone} {...props} open={wanted} onGone={onGone} />
 }
 
 function Presented(props: Props & { onGone(): void }) {
@@ -43,13 +53,20 @@ function Presented(props: Props & { onGone(): void }) {
   const insets = useSafeAreaInsets()
   const window = useWindowDimensions()
   const modal = useRef<BottomSheetModal>(null)
-  const [Backdrop] = useState(() => backdropOf(scrim, () => modal.current?.dismiss()))
 
-  useEffect(() => (open ? modal.current?.present() : modal.current?.dismiss()), [open])
+  // The library may call an `onDismiss` from an earlier render, in which `open` was still true.
+  const sentAway = useRef(false)
+
+  useEffect(() => {
+    if (sentAway.current) return
+    sentAway.current = !open
+    if (open) modal.current?.present()
+    else modal.current?.dismiss()
+  }, [open])
 
   const content = (
     <View
-      ref={overlay.takeFocus}
+      ref={takeFocus}
       role="dialog"
       aria-modal
       aria-label={title}
@@ -79,11 +96,11 @@ function Presented(props: Props & { onGone(): void }) {
         maxDynamicContentSize={window.height * maxHeight}
         animationConfigs={{ duration: durationsMs.push }}
         style={{ marginHorizontal: Math.max(0, (window.width - COLUMN_DP) / 2) }}
-        backdropComponent={Backdrop}
+        backdropComponent={scrim ? DimBackdrop : ClearBackdrop}
         backgroundComponent={Background}
         handleComponent={Grip}
         onDismiss={() => {
-          if (open) onClose()
+          if (!sentAway.current) onClose()
           onGone()
         }}
       >
@@ -121,20 +138,23 @@ function Heading({ title, overline, onClose }: Props) {
   )
 }
 
-const backdropOf = (scrim: boolean, dismiss: () => void) =>
-  function Backdrop() {
-    const styles = useStyles()
-    return (
-      <Animated.View entering={FadeIn.duration(durationsMs.fade)} style={StyleSheet.absoluteFill}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={dismiss}
-          style={[styles.filling, scrim && styles.scrim]}
-        />
-      </Animated.View>
-    )
-  }
+function Backdrop({ dims = false }) {
+  const styles = useStyles()
+  const { close } = useBottomSheet()
+  return (
+    <Animated.View entering={FadeIn.duration(durationsMs.fade)} style={StyleSheet.absoluteFill}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => close()}
+        style={[styles.filling, dims && styles.scrim]}
+      />
+    </Animated.View>
+  )
+}
+
+const DimBackdrop = () => <Backdrop dims />
+const ClearBackdrop = () => <Backdrop />
 
 function Background({ style }: BottomSheetBackgroundProps) {
   return <View style={[style, useStyles().background]} />
