@@ -39,10 +39,12 @@ export const FindTextScreen = withRouteBook(function FindText({ book }) {
   }>()
   const [blocked, setBlocked] = useState<CatalogueText>()
 
-  const searching = useAction(async (words: string, page: number = 1, earlier: CatalogueText[] = []) => {
-    const { texts, hasMore } = await searchCatalogue(catalogueAddress(), words, page)
-    setFound({ words, page, texts: [...earlier, ...texts], hasMore })
-  })
+  const searching = useAction(
+    async (words: string, page: number = 1, earlier: CatalogueText[] = []) => {
+      const { texts, hasMore } = await searchCatalogue(catalogueAddress(), words, page)
+      setFound({ words, page, texts: [...earlier, ...texts], hasMore })
+    },
+  )
   const search = () => void (typed.trim() && searching.run(typed.trim()))
 
   const attaching = useAction(async (text: CatalogueText) => {
