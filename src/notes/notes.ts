@@ -17,6 +17,11 @@ export type Note = v.InferOutput<typeof NoteSchema>
 
 export const keyOfNote = (note: Note) => `${note.bookId}/${note.id}`
 
-export const notes = database.collection({ name: 'note', schema: NoteSchema, keyOf: keyOfNote })
+export const notes = database.collection({
+  name: 'note',
+  schema: NoteSchema,
+  keyOf: keyOfNote,
+  orderOf: (note) => note.createdAt,
+})
 
 export const hasLostPassage = (note: Note) => note.epubPath !== undefined && note.cfi === undefined

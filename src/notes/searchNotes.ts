@@ -15,5 +15,5 @@ export function searchNotes(notes: readonly Note[], query: string, bookId?: stri
   return query.trim() ? ofBook.filter((note) => matches(foldedTextOf(note))) : ofBook
 }
 
-export const newestFirst = (notes: readonly Note[]) =>
-  [...notes].sort((a, b) => (a.createdAt < b.createdAt ? 1 : a.createdAt > b.createdAt ? -1 : 0))
+/** The collection lists notes in the order in which they were made. */
+export const newestFirst = (notes: readonly Note[]) => [...notes].reverse()

@@ -26,7 +26,8 @@ const SOURCES = {
 
 function describe({ alignmentStatus, alignmentSource = 'local' }: Companion) {
   if (alignmentStatus === 'pending') return 'Looking up public markers…'
-  if (alignmentStatus === 'none') return 'Read-along by chapter, until the text is aligned.'
+  if (alignmentStatus === 'none')
+    return 'Read-along by chapter, and by sentence wherever the text is aligned.'
   return `Read-along by sentence, ${SOURCES[alignmentSource]}.`
 }
 

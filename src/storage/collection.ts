@@ -7,6 +7,8 @@ export interface CollectionOptions<T> {
   schema: v.GenericSchema<unknown, T>
   /** A key that is a book's id, or starts with that and a slash, is removed with the book. */
   keyOf: (record: T) => string
+  /** Stored records are listed in the order of this text, and new ones follow them. */
+  orderOf?: (record: T) => string
 }
 
 /** Records of one kind, one a key, held in memory once they have been asked for. */
@@ -27,7 +29,7 @@ const ownerOf = (key: string) => key.split('/', 1)[0]
 export function createCollection<T>(
   records: Records,
   removedOwners: ReadonlySet<string>,
-  { name, schema, keyOf }: CollectionOptions<T>,
+  { name, schema, keyOf, orderOf }: CollectionOptions<T>,
 ) {
   const prefix = `${name}/`
   const shown = new Map<string, T>()
@@ -48,12 +50,17 @@ export function createCollection<T>(
   }
 
   async function read() {
+    const found: { key: string; record: T; order: string }[] = []
     for (const [fullKey, text] of await records.readPrefix(prefix)) {
       const key = fullKey.slice(prefix.length)
       if (removedOwners.size > 0 && removedOwners.has(ownerOf(key))) continue
       const record = records.parse(fullKey, text, schema)
-      put(shown, key, record)
-      put(stored, key, record)
+      if (record !== undefined) found.push({ key, record, order: orderOf?.(record) ?? '' })
+    }
+    if (orderOf) found.sort((a, b) => (a.order < b.order ? -1 : a.order > b.order ? 1 : 0))
+    for (const { key, record } of found) {
+      shown.set(key, record)
+      stored.set(key, record)
     }
     loaded = true
     announce()

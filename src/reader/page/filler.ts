@@ -14,12 +14,15 @@ interface Options {
   scroller: Scroller
   inTurn: ReturnType<typeof createQueue>
   geometry(): Geometry
+  /** True while the sections' lengths are not yet real. */
+  isHeld(): boolean
   add(frame: Frame): void
   keepingPlace(change: () => void): void
 }
 
 /** Keeps sections and pictures loaded around the screen, so that the book reads as one text. */
-export function createFiller({ strip, scroller, inTurn, geometry, add, keepingPlace }: Options) {
+export function createFiller(options: Options) {
+  const { strip, scroller, inTurn, geometry, add, keepingPlace } = options
   /** Each has been reported once; reading goes on past it. */
   const unreadable = new Set<number>()
   let filling: Promise<void> | undefined
@@ -53,7 +56,7 @@ export function createFiller({ strip, scroller, inTurn, geometry, add, keepingPl
   /** Does the most urgent thing. False when there was nothing to do. */
   async function step(): Promise<boolean> {
     const frames = strip.frames()
-    if (frames.length === 0) return false
+    if (frames.length === 0 || options.isHeld()) return false
     const [first, last] = [frames[0], frames[frames.length - 1]]
     const screen = scroller.screenLength()
     const isStill = !scroller.isMoving()

@@ -4,6 +4,7 @@ import { buildDocument } from './buildDocument'
 import { addStyle } from './dom'
 import type { ContentRoot } from './domCfi'
 import { contentsOf } from './epubjs'
+import { FAR_TEXT_CSS } from './farText'
 import { loadFirstPictures } from './pictures'
 import { applyPublisherStyles } from './publisherStyles'
 import { createResources } from './resources'
@@ -69,7 +70,7 @@ export async function openFrame(epub: Epub, index: number, tree: MarkupElement, 
   const isSvg = tree.name === 'svg'
   const fixedSize =
     isSvg || epub.spine[index].isFixed ? designedSizeOf(tree, found.viewport) : undefined
-  addStyle(document, fixedSize ? FIXED_CSS : FRAME_CSS)
+  addStyle(document, fixedSize ? FIXED_CSS : FRAME_CSS + FAR_TEXT_CSS)
   iframe.classList.toggle('fixed', fixedSize !== undefined)
   const resources = createResources(epub)
   const styles = await applyPublisherStyles(document, href, found, resources)

@@ -3,6 +3,7 @@ import { clamp } from '@/lib/numbers'
 import { createQueue } from '@/lib/queue'
 import { createSignal } from '@/lib/store'
 import type { Layout } from '../messages'
+import { setFarTextAside } from './farText'
 import { createFiller } from './filler'
 import type { Frame } from './frame'
 import type { Span } from './geometry'
@@ -20,6 +21,9 @@ const TURN_MS = 220
 const FOLLOW_MS = 450
 /** Further than this many screens, a glide would be a blur. */
 const LONGEST_GLIDE = 2
+/** After a change of style, text this many screens away waits this long for its layout. */
+const FAR_SCREENS = 3
+const FAR_TEXT_WAIT_MS = 250
 /** EPUB 2 has no way to state the direction of its pages. */
 const RIGHT_TO_LEFT_LANGUAGE = /^(ar|fa|he|ur|yi)\b/i
 
@@ -48,6 +52,8 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
   /** Counts moves; one that finds a later number has been overtaken. */
   let moves = 0
   let turningTo: number | undefined
+  let restoreFarText: (() => void) | undefined
+  let farTextTimer: number | undefined
 
   function measureScreen(): Geometry {
     const isPaged = layout.flow === 'pages'
@@ -132,7 +138,20 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
     add,
     keepingPlace,
     geometry: () => geometry,
+    isHeld: () => restoreFarText !== undefined,
   })
+
+  function finishLayout() {
+    const restore = restoreFarText
+    restoreFarText = undefined
+    clearTimeout(farTextTimer)
+    if (!restore) return
+    keepingPlace(() => {
+      restore()
+      layOutAll()
+    })
+    void fill()
+  }
 
   /** False when another move overtook it. */
   async function glideTo(target: number, durationMs: number) {
@@ -155,6 +174,7 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
     turningTo = undefined
     return inTurn(async () => {
       if (move !== moves) return
+      finishLayout()
       const frame =
         strip.frameAt(point.spineIndex) ?? (await strip.open(point.spineIndex, 'append'))
       if (!strip.frames().includes(frame)) {
@@ -174,7 +194,8 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
 
   async function reveal(cfi: string) {
     const point = parseCfi(cfi)?.start
-    if (!point || !anchor || point.spineIndex >= epub.spine.length) return
+    // The layout that is about to finish is announced, and the caller asks again.
+    if (!point || !anchor || restoreFarText || point.spineIndex >= epub.spine.length) return
     strip.uncover(point)
     const first = strip.spanOfPoint(point)
     if (!first) return show(point, true)
@@ -196,6 +217,7 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
 
   /** A page, or most of a screen. Quick turns add up. `from` is where a drag began. */
   async function turn(step: 1 | 0 | -1, from?: number) {
+    finishLayout()
     const stride = step * screen() * (geometry.isPaged ? 1 : SCROLL_STEP)
     const target = () => {
       const start = from ?? turningTo ?? scroller.offset()
@@ -209,9 +231,15 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
 
   async function reflow(change: () => void | Promise<void>) {
     takeAnchor()
+    // Pages are cut from the section's start, so there all that is behind must be laid out.
+    const start = geometry.isPaged ? -Infinity : -FAR_SCREENS * screen()
+    restoreFarText ??= setFarTextAside(strip, { start, end: FAR_SCREENS * screen() })
+    clearTimeout(farTextTimer)
     await change()
     await Promise.all(strip.frames().map((frame) => frame.loadFontsInUse()))
     keepingPlace(layOutAll)
+    clearTimeout(farTextTimer)
+    farTextTimer = window.setTimeout(finishLayout, FAR_TEXT_WAIT_MS)
     void fill()
   }
 
