@@ -19,7 +19,7 @@ const contentsPathOf = (bookId: string) => `${folderOf(bookId)}/contents.json`
 export const readContents = (bookId: string): Promise<BookContents> =>
   readJsonFile(contentsPathOf(bookId), BookContentsSchema)
 
-export const writeContents = (bookId: string, contents: BookContents) =>
+const writeContents = (bookId: string, contents: BookContents) =>
   writeJsonFile(contentsPathOf(bookId), contents)
 
 async function erase(bookId: string) {

@@ -15,7 +15,7 @@ export interface TokenStore {
   write(tokens: Tokens | undefined): Promise<void>
 }
 
-export class LoginNeeded extends Failure {
+class LoginNeeded extends Failure {
   constructor() {
     super('Log in to your server again', 'Open Settings, then Audiobookshelf.')
   }

@@ -4,7 +4,7 @@ import { createQueue } from '@/lib/queue'
 import { createStore } from '@/lib/store'
 import type { KeyValueStore } from '@/platform/keyValue.types'
 
-export const FORMAT_VERSION = 1
+const FORMAT_VERSION = 1
 
 export const encode = (data: unknown) => JSON.stringify({ version: FORMAT_VERSION, data })
 

@@ -2,9 +2,9 @@
 export type Rgb = readonly [number, number, number]
 
 /** WCAG AA for body text. */
-export const READABLE_CONTRAST = 4.5
+const READABLE_CONTRAST = 4.5
 
-export const fromHex = (hex: string): Rgb => {
+const fromHex = (hex: string): Rgb => {
   const value = parseInt(hex.slice(1), 16)
   return [value >> 16, (value >> 8) & 255, value & 255]
 }

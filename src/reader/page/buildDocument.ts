@@ -94,7 +94,7 @@ function appendChildren(markup: MarkupElement, parent: Element, found: Reference
   }
 }
 
-export const childElementsOf = (markup: MarkupElement) =>
+const childElementsOf = (markup: MarkupElement) =>
   markup.children.filter((child) => typeof child !== 'string')
 
 /** Fills an empty document with a section, node for node, leaving out all that could act. */
