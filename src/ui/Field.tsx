@@ -4,6 +4,7 @@ import { Text } from './Text'
 import { themedStyles, useColors } from './theme'
 import { radius, space, TARGET_DP } from './tokens'
 import { typeStyles } from './typography'
+import { useAnnouncement } from './useAnnouncement'
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const
 const KINDS = {
@@ -23,6 +24,7 @@ interface Props extends TextInputProps {
 export function Field({ label, kind = 'text', error, style, ...props }: Props) {
   const styles = useStyles()
   const colors = useColors()
+  useAnnouncement(error)
   return (
     <View style={styles.field}>
       <Text variant="detail" color="secondary" aria-hidden>
@@ -36,7 +38,7 @@ export function Field({ label, kind = 'text', error, style, ...props }: Props) {
         {...props}
       />
       {error ? (
-        <View role="alert" aria-live="polite" style={styles.error}>
+        <View role="alert" style={styles.error}>
           <Icon name="error-outline" size={16} color="accentText" />
           <Text variant="detail" color="accentText" style={styles.errorText}>
             {error}

@@ -4,6 +4,7 @@ import { Icon } from './Icon'
 import { Text } from './Text'
 import { themedStyles } from './theme'
 import { radius, space } from './tokens'
+import { useAnnouncement } from './useAnnouncement'
 
 interface Props {
   message: string
@@ -22,10 +23,10 @@ const LOOKS = {
 /** A tinted row that reports a Failure or an outcome in place. */
 export function Notice({ message, detail, tone = 'problem', children }: Props) {
   const styles = useStyles()
+  useAnnouncement(message)
   return (
     <View
       role={tone === 'problem' ? 'alert' : 'status'}
-      aria-live="polite"
       style={[styles.notice, tone === 'problem' && styles.problem]}
     >
       <Icon {...LOOKS[tone]} />

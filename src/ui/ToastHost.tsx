@@ -1,5 +1,5 @@
 import { useEffect } from 'react'
-import { AccessibilityInfo, View } from 'react-native'
+import { View } from 'react-native'
 import Animated, { FadeIn } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { unattendedFailures } from '@/lib/failure'
@@ -11,6 +11,7 @@ import { Text } from './Text'
 import { themedStyles } from './theme'
 import { showToast, shownToast } from './toast'
 import { space, TARGET_DP } from './tokens'
+import { useAnnouncement } from './useAnnouncement'
 
 /** Below the header's buttons, since every screen keeps its controls at the bottom. */
 const TOP_DP = 68
@@ -27,9 +28,7 @@ export function ToastHost() {
       ),
     [],
   )
-  useEffect(() => {
-    if (toast) AccessibilityInfo.announceForAccessibility(toast.message)
-  }, [toast])
+  useAnnouncement(toast?.message)
 
   return (
     <View role="status" style={[styles.dock, { top: top + TOP_DP }]}>

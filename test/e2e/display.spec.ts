@@ -109,6 +109,7 @@ test('each font is drawn with its own four faces, as is a file of your own', asy
   await radio(page, 'Lora, Pro').click()
   await button(page, 'Buy').click()
   await expect(inBook(page, 'plain')).toHaveCSS('font-family', /lora/)
+  await expect(radio(page, 'Lora')).toBeChecked()
   await page.reload()
   await readerIsReady(page)
   await openSheet(page)
