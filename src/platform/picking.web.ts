@@ -33,9 +33,9 @@ const isDenial = (error: unknown) =>
 
 function picked(file: File, path: string): PickedFile {
   const source = blobSource(file)
-  const read: typeof source.read = (offset, length) =>
+  const read: typeof source.read = (...range) =>
     source
-      .read(offset, length)
+      .read(...range)
       .catch((error) => Promise.reject(isDenial(error) ? new AccessDenied() : error))
   return { path, size: file.size, open: async () => ({ ...source, read }) }
 }

@@ -94,6 +94,6 @@ export async function tour(page: Page, look: (name: string) => Promise<void>) {
   await visit('paywall', /^Margent Pro/)
   await visit('licences', /^Licences/, 'Back')
   await page.goto(`/book/${id}/pairing`)
-  await page.getByText('Springs').first().waitFor()
+  await page.getByText('Springs').filter({ visible: true }).first().waitFor()
   await look('pairing')
 }
