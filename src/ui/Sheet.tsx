@@ -92,6 +92,9 @@ function Presented(props: Props & { onGone(): void }) {
         topInset={insets.top}
         enableDynamicSizing={!height}
         enableContentPanningGesture={false}
+        // Over-drag adds room below the sheet, into which a browser scrolls when a field takes focus.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         snapPoints={height ? [window.height * height] : undefined}
         maxDynamicContentSize={window.height * maxHeight}
         animationConfigs={{ duration: durationsMs.push }}
