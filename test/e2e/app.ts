@@ -4,6 +4,23 @@ import { serve } from '../../cli/serve'
 
 export { expect }
 
+/** Long enough for the router to act on a press that has just been made. */
+const ROUTER_REST_MS = 300
+
+/**
+ * The router follows Back with `history.go` a moment later, which would overtake a new address.
+ * No person types one that soon, so `goto` waits, and goes again if it was overtaken all the same.
+ */
+function steadyGoto(page: Page) {
+  const goto = page.goto.bind(page)
+  page.goto = async (url, options) => {
+    await page.waitForTimeout(ROUTER_REST_MS)
+    const [first] = await Promise.allSettled([goto(url, options)])
+    const hasArrived = first.status === 'fulfilled' && page.url() === new URL(url, page.url()).href
+    return hasArrived ? first.value : goto(url, options)
+  }
+}
+
 /** Each test starts on an empty install of the built app, and fails on any uncaught error. */
 export const test = base.extend<object, { appUrl: string }>({
   appUrl: [
@@ -20,6 +37,7 @@ export const test = base.extend<object, { appUrl: string }>({
     page.on('pageerror', (error) => errors.push(error.stack ?? error.message))
     await page.goto('/')
     await expect(page.getByRole('tab', { name: 'Library' })).toBeVisible()
+    steadyGoto(page)
     await use(page)
     expect(errors).toEqual([])
   },
@@ -28,7 +46,10 @@ export const test = base.extend<object, { appUrl: string }>({
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true })
 
-export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click()
+export async function openTab(page: Page, name: string) {
+  await page.getByRole('tab', { name }).click()
+  await page.waitForURL(name === 'Library' ? '/' : `/${name.toLowerCase()}`)
+}
 
 /** Text on the screen in front; screens behind it stay in the page. */
 export const shown = (page: Page, text: string | RegExp) =>

@@ -137,6 +137,7 @@ test('a refusing or slow backend leaves the user signed out, and says so', async
     await button(page, 'Sign in').click()
   }
   await page.clock.install()
+  await page.reload()
   await openTab(page, 'Settings')
   await button(page, /^Account sign-in/).click()
   await page.getByLabel('Account service address').fill(backend.url)

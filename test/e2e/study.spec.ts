@@ -41,6 +41,8 @@ test('check 8: Again makes a due card due tomorrow, and lowers its ease by 0.2',
   page,
 }) => {
   await page.clock.setFixedTime(new Date(2027, 1, 28, 23, 50))
+  // A clock that is swapped under a running page can strand its timers.
+  await page.reload()
   await openTab(page, 'Flashcards')
   await button(page, 'New card').click()
   await page.getByRole('radio', { name: 'On Tides' }).click()
@@ -119,6 +121,7 @@ test('Ask AI shows only with a provider, keeps the draft on a hang, and hides th
   const behaviour = { now: 'It is <b>gravity</b>.' }
   const provider = await connectProvider(page, behaviour)
   await page.clock.install()
+  await page.goto('/')
   await editMoonNote()
   await button(page, 'Ask AI').click()
   await button(page, 'Explain').click()
