@@ -4,6 +4,7 @@ import { readdirSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { build } from 'esbuild'
 import './build-fonts.mjs'
+import './build-icons.mjs'
 
 const sources = readdirSync('src', { recursive: true, encoding: 'utf8' })
 

@@ -1,6 +1,5 @@
-import type { MaterialIcons } from '@expo/vector-icons'
-import type { ComponentProps } from 'react'
 import type { Unsubscribe } from '@/lib/store'
+import type { IconName } from '@/ui/Icon'
 import type { Channel, Message } from './channel'
 
 /** A selection, or the sentence under a tap. */
@@ -14,7 +13,7 @@ export interface Passage {
 
 export interface PassageAction {
   label: string
-  icon: ComponentProps<typeof MaterialIcons>['name']
+  icon: IconName
   run(passage: Passage): void
 }
 

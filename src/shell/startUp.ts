@@ -3,7 +3,6 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular'
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold'
 import { LibreBaskerville_400Regular } from '@expo-google-fonts/libre-baskerville/400Regular'
 import { LibreBaskerville_400Regular_Italic } from '@expo-google-fonts/libre-baskerville/400Regular_Italic'
-import MaterialIcons from '@expo/vector-icons/MaterialIcons'
 import { loadAsync } from 'expo-font'
 import { asFailure, inBackground, type Failure } from '@/lib/failure'
 import { createStore } from '@/lib/store'
@@ -16,7 +15,7 @@ export const startState = createStore<'starting' | 'elsewhere' | 'ready' | Failu
 
 const loadFonts = () =>
   loadAsync({
-    ...MaterialIcons.font,
+    [faces.icons]: require('@/ui/icons.generated.ttf'),
     [faces.regular]: Inter_400Regular,
     [faces.bold]: Inter_700Bold,
     [faces.mono]: GeistMono_400Regular,

@@ -1,8 +1,11 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons'
+import { Text } from 'react-native'
+import glyphs from './icons.generated'
 import { useColors } from './theme'
 import type { ColorRole } from './tokens'
+import { faces } from './typography'
 
-export type IconName = keyof typeof MaterialIcons.glyphMap
+/** Any Material icon will do: write its name, then run `npm run build:pages`. */
+export type IconName = keyof typeof glyphs
 
 interface Props {
   name: IconName
@@ -13,5 +16,14 @@ interface Props {
 /** Decoration only: the control around it carries the label. */
 export function Icon({ name, size = 22, color = 'text' }: Props) {
   const colors: Record<string, string | undefined> = useColors()
-  return <MaterialIcons name={name} size={size} color={colors[color] ?? color} aria-hidden />
+  return (
+    <Text
+      aria-hidden
+      selectable={false}
+      allowFontScaling={false}
+      style={{ fontFamily: faces.icons, fontSize: size, color: colors[color] ?? color }}
+    >
+      {glyphs[name]}
+    </Text>
+  )
 }

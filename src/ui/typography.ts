@@ -7,6 +7,7 @@ export const faces = {
   mono: 'GeistMono-Regular',
   serif: 'LibreBaskerville-Regular',
   serifItalic: 'LibreBaskerville-Italic',
+  icons: 'MaterialIcons-Regular',
 } as const
 
 export const typeStyles = {
