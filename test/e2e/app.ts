@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright'
 import { test as base, expect, type Page } from '@playwright/test'
 import { serve } from '../../cli/serve'
 
+export { button } from './controls'
 export { expect }
 
 /** Long enough for the router to act on a press that has just been made. */
@@ -42,9 +43,6 @@ export const test = base.extend<object, { appUrl: string }>({
     expect(errors).toEqual([])
   },
 })
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true })
 
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click()

@@ -1,7 +1,5 @@
 import { expect, type Page } from '@playwright/test'
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true })
+import { button } from './controls'
 
 /** Presses a button that opens the system's picker, and picks these paths there. */
 export async function pickWith(page: Page, name: string, paths: string | string[]) {

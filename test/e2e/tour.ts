@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test'
 import { buildAudio } from '../fixtures/audio'
+import { button, press } from './controls'
 import { importBook, pickAudio } from './importBook'
 import { epubFile, readerIsReady, tapWords } from './readerPage'
 import { writeRecords } from './storedRecords'
@@ -11,14 +12,12 @@ const SENTENCE = 'The tide rises twice a day, and twice it falls away again. '
 
 /** Walks through every screen and sheet, with long titles, and calls `look` at each. */
 export async function tour(page: Page, look: (name: string) => Promise<void>) {
-  const press = (name: string | RegExp) =>
-    page.getByRole('button', { name, exact: true }).first().click()
   const tab = (name: string) => page.getByRole('tab', { name }).click()
   async function visit(name: string, opener: string | RegExp, leaver = 'Close') {
-    await press(opener)
-    await page.getByRole('button', { name: leaver, exact: true }).first().waitFor()
+    await press(page, opener)
+    await button(page, leaver).first().waitFor()
     await look(name)
-    await press(leaver)
+    await press(page, leaver)
   }
 
   await writeRecords(page, {
@@ -33,7 +32,7 @@ export async function tour(page: Page, look: (name: string) => Promise<void>) {
     startMs: index * 600_000,
   }))
   const audio = [buildAudio({ title: TITLE, author: AUTHOR, seconds: 1800, chapters })]
-  await press('Import')
+  await press(page, 'Import')
   await look('import')
   await pickAudio(page, audio)
   await page.getByRole('button', { name: 'Add to library' }).waitFor()
@@ -48,13 +47,13 @@ export async function tour(page: Page, look: (name: string) => Promise<void>) {
   await visit('book actions', 'More')
   await visit('find text', 'Find public-domain text', 'Back')
 
-  await press('Play')
-  await press('Pause')
+  await press(page, 'Play')
+  await press(page, 'Pause')
   await look('player')
   await visit('chapters', /^Chapters/)
   await visit('speed', /^Speed/)
   await visit('sleep', /^Sleep/)
-  await press(/^Read along/)
+  await press(page, /^Read along/)
   await readerIsReady(page)
   await look('reader')
   await visit('display', 'Display')
@@ -64,9 +63,9 @@ export async function tour(page: Page, look: (name: string) => Promise<void>) {
   await page.getByRole('toolbar', { name: 'Passage' }).getByRole('button', { name: 'Note' }).click()
   await page.getByLabel('Your note').fill('Twice, because there is a bulge on the far side too.')
   await look('note')
-  await press('Make a flashcard')
+  await press(page, 'Make a flashcard')
   await look('card')
-  await press('Save')
+  await press(page, 'Save')
   await page.getByText('Flashcard saved').waitFor()
 
   await page.goto('/')
@@ -78,14 +77,14 @@ export async function tour(page: Page, look: (name: string) => Promise<void>) {
   await tab('Flashcards')
   await page.getByText('1 due').waitFor()
   await look('decks')
-  await press(/1 due/)
+  await press(page, /1 due/)
   await look('deck')
   await visit('generate', 'Generate from notes', 'Back')
-  await press('Review 1 card')
-  await press('Reveal')
+  await press(page, 'Review 1 card')
+  await press(page, 'Reveal')
   await look('review')
-  await press('Close')
-  await press('Back')
+  await press(page, 'Close')
+  await press(page, 'Back')
   await tab('Settings')
   await look('settings')
   await visit('reader defaults', /^Reader defaults/, 'Back')
