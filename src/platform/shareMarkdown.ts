@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
+import { Platform } from 'react-native'
 import type { ShareMarkdown } from './shareMarkdown.types'
 
 export const shareMarkdown: ShareMarkdown = async (fileName, text) => {
@@ -7,5 +8,6 @@ export const shareMarkdown: ShareMarkdown = async (fileName, text) => {
   const file = new File(Paths.cache, fileName)
   file.create({ overwrite: true })
   await file.write(text)
-  await shareAsync(file.uri, { mimeType: 'text/markdown', UTI: 'public.plain-text' })
+  // Given a type, iOS adds that type's own extension to the name, as in "notes.md.txt".
+  await shareAsync(file.uri, Platform.OS === 'android' ? { mimeType: 'text/markdown' } : {})
 }
