@@ -19,6 +19,8 @@ const config: ExpoConfig = {
       // A server or an AI provider at home often has no certificate; the app asks before using one.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
       NSLocalNetworkUsageDescription: 'Margent connects to your own server when you add one.',
+      // iOS backs up the books' files. Without their records, a restored phone would show none.
+      RCTAsyncStorageExcludeFromBackup: false,
     },
   },
   android: {
@@ -47,6 +49,7 @@ const config: ExpoConfig = {
     ],
     ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
     './plugins/withStorageCap.js',
+    './plugins/withLeftToRight.js',
     '@bacons/apple-targets',
   ],
 }

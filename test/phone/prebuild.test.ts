@@ -46,6 +46,10 @@ describe('the Android project', () => {
     expect(readFileSync(library, 'utf8')).toContain(key)
   })
 
+  test('is not mirrored on a phone whose language runs from right to left', () => {
+    expect(manifest()).toContain('android:supportsRtl="false"')
+  })
+
   test('can reach a server over plain HTTP', () => {
     expect(manifest()).toContain('android:usesCleartextTraffic="true"')
   })
@@ -63,6 +67,12 @@ describe('the iOS project', () => {
     expect(targets).toContain('SDKROOT = watchos')
     expect(targets).toContain('INFOPLIST_KEY_WKCompanionAppBundleIdentifier = app.margent.player')
     expect(targets).toContain('Embed Watch Content')
+  })
+
+  test('has its records backed up with its files, under the name that AsyncStorage reads', () => {
+    const library = 'node_modules/@react-native-async-storage/async-storage/ios/RNCAsyncStorage.mm'
+    const [, key] = /objectForInfoDictionaryKey:@"(\w+Backup)"/.exec(readFileSync(library, 'utf8'))
+    expect(plist()).toContain(`<key>${key}</key><false/>`)
   })
 
   test('asks for neither microphone, motion nor face', () => {
