@@ -12,6 +12,8 @@ const STALL_MS = 20_000
 const RECOVERED_AFTER_MS = 3000
 /** Engine events this close together have one cause. */
 const SAME_CAUSE_MS = 1000
+/** A seek to a file's start is read at most this far into it, since the sound runs on. */
+const AT_START_MS = 750
 const UNPLAYABLE = 'This file could not be played'
 
 /** `paused`, `resumed` and `jumped` came from outside: the lock screen, a headset or a call. */
@@ -27,6 +29,8 @@ export interface DeckOptions {
   /** `afresh` follows a fault, when an address that was given before may have expired. */
   addressOf(fileIndex: number, afresh: boolean): Promise<AudioAddress>
   startMs: number
+  /** The length of the lock screen's skips. */
+  skipMs(): number
   report(event: DeckEvent): void
 }
 
@@ -34,7 +38,8 @@ export interface DeckOptions {
 type Phase = 'idle' | 'finding' | 'loading' | 'restoring' | 'seeking' | 'steady'
 
 /** Plays a book's files as one timeline. It needs no timers: statuses drive it. */
-export function createDeck({ engine, clock, files, addressOf, startMs, report }: DeckOptions) {
+export function createDeck(options: DeckOptions) {
+  const { engine, clock, files, addressOf, startMs, skipMs, report } = options
   const spans = spansOf(files)
   const durationMs = spans[spans.length - 1].endMs
   let positionMs = clamp(startMs, 0, durationMs)
@@ -171,6 +176,26 @@ export function createDeck({ engine, clock, files, addressOf, startMs, report }:
     report({ kind: 'progress' })
   }
 
+  /**
+   * The lock screen's skip back stops at the file's start, and only that jump is told. A scrub to
+   * the start from as near looks the same, and costs less than a skip of listening again.
+   */
+  function finishSkipBack(loaded: Track, fromMs: number) {
+    const targetMs = fromMs - skipMs()
+    if (fileIndex === 0 || targetMs >= spans[fileIndex].startMs) return
+    if (loaded.offsetMs() > AT_START_MS) return
+    moveTo(targetMs)
+    report({ kind: 'jumped', fromMs })
+  }
+
+  function followOutside(loaded: Track, status: EngineStatus) {
+    const fromMs = positionMs
+    const before = turn
+    const jumped = !loaded.follows(status)
+    follow(loaded, status)
+    if (jumped && turn === before) finishSkipBack(loaded, fromMs)
+  }
+
   function check(reported?: EngineStatus) {
     if (phase === 'idle') return
     if (reported?.error && phase !== 'finding') return recover(reported.error)
@@ -178,7 +203,7 @@ export function createDeck({ engine, clock, files, addressOf, startMs, report }:
       const status = engine.read()
       if (status.loaded) onLoaded(status)
     } else if (phase === 'steady' && track) {
-      follow(track, reported && track.isRoutine(reported) ? reported : engine.read())
+      followOutside(track, reported && track.isRoutine(reported) ? reported : engine.read())
     }
     if (wantsPlay && clock.now() - advancedAt > STALL_MS) recover('No sound came')
   }

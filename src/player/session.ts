@@ -61,7 +61,9 @@ export type Session = ReturnType<typeof createSession>
 export function createSession(options: SessionOptions) {
   const { engine, clock, prefs, stored, addressOf } = options
   const { files, chapters } = options.contents
-  const deck = createDeck({ engine, clock, files, addressOf, startMs: stored.positionMs, report })
+  const skipMs = () => prefs.get().skipSeconds * 1000
+  const startMs = stored.positionMs
+  const deck = createDeck({ engine, clock, files, addressOf, startMs, skipMs, report })
   let speed = nearestSpeed(stored.speed)
   let speedSetAt = clock.now()
   let sleep = options.sleep
@@ -143,7 +145,7 @@ export function createSession(options: SessionOptions) {
   }
 
   function noteJump(fromMs: number) {
-    const bigMs = prefs.get().skipSeconds * 1000 + BIG_JUMP_MARGIN_MS
+    const bigMs = skipMs() + BIG_JUMP_MARGIN_MS
     if (Math.abs(deck.positionMs() - fromMs) <= bigMs) return
     if (isOlderThan(search.at, ONE_SEARCH_MS)) {
       search.fromMs = fromMs

@@ -117,6 +117,36 @@ describe('what happens outside the app', () => {
     expectNear(rig.positionMs(), MINUTE_MS)
   })
 
+  describe('a lock-screen jump to a file’s start', () => {
+    async function jumpFrom(atMs: number, { paused = false } = {}) {
+      const rig = await listening(atMs)
+      if (paused) rig.player.pause()
+      await rig.pass(250)
+      rig.fake.lockScreen.seek(0)
+      await rig.pass(1000)
+      return rig
+    }
+
+    test.each([false, true])(
+      'is a skip that goes on into the file before (paused: %s)',
+      async (paused) => {
+        const rig = await jumpFrom(20 * MINUTE_MS + 10_000, { paused })
+        expectNear(rig.heard().ms, 20 * MINUTE_MS - 20_000)
+        expectNear(rig.records.get('a').positionMs, 20 * MINUTE_MS - 20_000)
+        expect(rig.state()).toMatchObject({ playing: !paused, chapterIndex: 1 })
+        expect(rig.fake.isSounding()).toBe(!paused)
+        expect(rig.world.jumps.filter(({ toMs }) => toMs <= 20 * MINUTE_MS)).toEqual([])
+      },
+    )
+
+    test.each([
+      ['from further in than a skip', 20 * MINUTE_MS + 40_000, 20 * MINUTE_MS],
+      ['in the first file', 10_000, 0],
+    ])('stays there %s', async (_where, atMs, expectedMs) => {
+      expectNear((await jumpFrom(atMs)).heard().ms, expectedMs)
+    })
+  })
+
   test('a call’s pause is not repeated to the engine, which would cancel its resume', async () => {
     const rig = await listening(MINUTE_MS)
     const pause = jest.spyOn(rig.fake.engine, 'pause')
