@@ -63,6 +63,19 @@ describe.each([
     expect(native.volume).toBe(0.4)
   })
 
+  test('applies a new rate during a wait for data, and starts nothing that is paused', () => {
+    const { engine, native, calls } = start(create)
+    const playsWhen = (state: object) => {
+      Object.assign(native, state)
+      calls.length = 0
+      engine.setRate(2)
+      return calls.some(([name]) => name === 'play')
+    }
+    expect(playsWhen({ paused: true, playing: false })).toBe(false)
+    expect(playsWhen({ paused: false, playing: true })).toBe(false)
+    expect(playsWhen({ paused: false, playing: false })).toBe(true)
+  })
+
   test('tells a wait for data from a pause, as each platform words it', () => {
     const { native, report } = start(create)
     expect(report({ playbackState: 'buffering', playing: true }).motion).toBe('waiting')

@@ -97,6 +97,8 @@ export function createExpoEngine({ statusIntervalMs, pitchQuality }: EngineTunin
     setRate(next) {
       rate = next
       player.setPlaybackRate(rate, pitchQuality)
+      // While iOS waits for data it only notes a new rate, for the next play.
+      if (!player.paused && !player.playing) player.play()
     },
     setVolume(next) {
       if (next !== volume) player.volume = volume = next
