@@ -15,6 +15,8 @@ const CHANGES = [
   [`${SWIFT}/AudioUtils.swift`, 'AVURLAssetPreferPreciseDurationAndTimingKey: true'],
   [`${KOTLIN}/AudioPlayer.kt`, 'rate.coerceIn(0.1f, 3.0f)'],
   [`${KOTLIN}/AudioPlaylist.kt`, 'rate.coerceIn(0.1f, 3.0f)'],
+  [`${KOTLIN}/service/AudioControlsService.kt`, 'override fun seekToPrevious() = seekBack()'],
+  [`${KOTLIN}/service/AudioControlsService.kt`, 'commands.add(Player.COMMAND_SEEK_TO_NEXT)'],
   [`${SENSORS}/SensorProxy.kt`, 'isObserving && sensorType != Sensor.TYPE_ACCELEROMETER'],
   [`${SENSORS}/SensorSubscription.kt`, 'SensorManager.SENSOR_DELAY_GAME'],
 ]
