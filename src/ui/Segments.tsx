@@ -1,43 +1,21 @@
 import { View } from 'react-native'
-import { haptics } from './haptics'
+import { RadioGroup, type Choosing } from './RadioGroup'
 import { Text } from './Text'
 import { themedStyles } from './theme'
 import { radius, space, TARGET_DP } from './tokens'
-import { Touch } from './Touch'
 
-interface Props<Value> {
-  label: string
-  options: readonly { value: Value; title: string }[]
-  value: Value
-  onChange(value: Value): void
-}
-
-export function Segments<Value>({ label, options, value, onChange }: Props<Value>) {
+export function Segments<Value>(props: Choosing<Value>) {
   const styles = useStyles()
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => {
-        const chosen = option.value === value
-        return (
-          <Touch
-            key={option.title}
-            role="radio"
-            aria-checked={chosen}
-            style={styles.target}
-            onPress={() => {
-              haptics.tick()
-              onChange(option.value)
-            }}
-          >
-            <View style={[styles.segment, chosen && styles.chosen]}>
-              <Text variant="control" color={chosen ? 'onAccent' : 'text'} fitted>
-                {option.title}
-              </Text>
-            </View>
-          </Touch>
-        )
-      })}
-    </View>
+    <RadioGroup {...props} style={styles.track} optionStyle={styles.target}>
+      {({ title }, chosen) => (
+        <View style={[styles.segment, chosen && styles.chosen]}>
+          <Text variant="control" color={chosen ? 'onAccent' : 'text'} fitted>
+            {title}
+          </Text>
+        </View>
+      )}
+    </RadioGroup>
   )
 }
 

@@ -1,54 +1,33 @@
 import type { ReactNode } from 'react'
 import { Text as NativeText, View } from 'react-native'
-import { haptics } from '@/ui/haptics'
+import { RadioGroup, type Choice, type Choosing } from '@/ui/RadioGroup'
 import { Text } from '@/ui/Text'
 import { themedStyles } from '@/ui/theme'
 import { radius, space } from '@/ui/tokens'
-import { Touch } from '@/ui/Touch'
 import { faces } from '@/ui/typography'
 import { withOpacity } from '../color'
 import { HIGHLIGHTS, THEMES } from '../readerColors'
 import { usePref } from './usePref'
 
-interface Props<Value> {
-  label: string
-  options: { value: Value; title: string; picture: ReactNode }[]
-  value: Value
-  onChange(value: Value): void
-}
-
-function Swatches<Value>({ label, options, value, onChange }: Props<Value>) {
+function Swatches<Value>(props: Choosing<Value, Choice<Value> & { picture: ReactNode }>) {
   const styles = useStyles()
   return (
-    <View role="radiogroup" aria-label={label} style={styles.row}>
-      {options.map((option) => {
-        const chosen = option.value === value
-        return (
-          <Touch
-            key={option.title}
-            role="radio"
-            label={option.title}
-            aria-checked={chosen}
-            style={styles.target}
-            onPress={() => {
-              haptics.tick()
-              onChange(option.value)
-            }}
+    <RadioGroup {...props} style={styles.row} optionStyle={styles.target}>
+      {({ title, picture }, chosen) => (
+        <>
+          <View aria-hidden style={[styles.ring, chosen && styles.chosen]}>
+            <View style={styles.swatch}>{picture}</View>
+          </View>
+          <Text
+            variant={chosen ? 'label' : 'small'}
+            color={chosen ? 'accentText' : 'secondary'}
+            fitted
           >
-            <View aria-hidden style={[styles.ring, chosen && styles.chosen]}>
-              <View style={styles.swatch}>{option.picture}</View>
-            </View>
-            <Text
-              variant={chosen ? 'label' : 'small'}
-              color={chosen ? 'accentText' : 'secondary'}
-              fitted
-            >
-              {option.title}
-            </Text>
-          </Touch>
-        )
-      })}
-    </View>
+            {title}
+          </Text>
+        </>
+      )}
+    </RadioGroup>
   )
 }
 
