@@ -2,7 +2,7 @@ import { Stack } from 'expo-router'
 import { useReducedMotion } from 'react-native-reanimated'
 import { durationsMs } from '@/ui/motion'
 import { useColors } from '@/ui/theme'
-import { guardScreen } from './ScreenGuard'
+import { guardScreen } from './guardScreen'
 
 export function Screens() {
   const reducedMotion = useReducedMotion()

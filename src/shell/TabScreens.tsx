@@ -1,6 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs'
 import { useColors } from '@/ui/theme'
-import { guardScreen } from './ScreenGuard'
+import { guardScreen } from './guardScreen'
 import { TabBar, TABS } from './TabBar'
 import { TabScene } from './TabScene'
 

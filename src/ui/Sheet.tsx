@@ -10,11 +10,13 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
 import Animated, { FadeIn } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { overlay } from '@/platform/overlay'
+import { CrashGuard } from './CrashGuard'
 import { IconButton } from './IconButton'
 import { durationsMs } from './motion'
 import { Text } from './Text'
 import { themedStyles } from './theme'
 import { COLUMN_DP, radius, space } from './tokens'
+import { useKeyboardHeight } from './useKeyboardHeight'
 import { useOverlay } from './useOverlay'
 
 const { takeFocus } = overlay
@@ -24,7 +26,7 @@ interface Props {
   onClose(): void
   title: string
   overline?: string
-  /** A fixed share of the screen's height, for content that brings its own list. */
+  /** A fixed share of the screen's height, for a SheetList. With the keyboard open it takes all. */
   height?: number
   /** Without `height` the sheet fits its content, and scrolls past this share of the screen. */
   maxHeight?: number
@@ -52,6 +54,7 @@ function Presented(props: Props & { onGone(): void }) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const window = useWindowDimensions()
+  const isTyping = useKeyboardHeight() > 0
   const modal = useRef<BottomSheetModal>(null)
 
   // The library may call an `onDismiss` from an earlier render, in which `open` was still true.
@@ -76,7 +79,7 @@ function Presented(props: Props & { onGone(): void }) {
       ]}
     >
       <Heading {...props} />
-      {props.children}
+      <CrashGuard Frame={View}>{props.children}</CrashGuard>
     </View>
   )
 
@@ -95,7 +98,7 @@ function Presented(props: Props & { onGone(): void }) {
         // Over-drag adds room below the sheet, into which a browser scrolls when a field takes focus.
         enableOverDrag={false}
         overDragResistanceFactor={0}
-        snapPoints={height ? [window.height * height] : undefined}
+        snapPoints={height ? [isTyping ? '100%' : window.height * height] : undefined}
         maxDynamicContentSize={window.height * maxHeight}
         animationConfigs={{ duration: durationsMs.push }}
         style={{ marginHorizontal: Math.max(0, (window.width - COLUMN_DP) / 2) }}

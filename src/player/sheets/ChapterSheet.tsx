@@ -1,13 +1,11 @@
-import { FlashList } from '@shopify/flash-list'
 import { useMemo, useState } from 'react'
 import { View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { fold, matcherFor } from '@/lib/text'
 import { haptics } from '@/ui/haptics'
 import { SearchField } from '@/ui/SearchField'
 import { Sheet } from '@/ui/Sheet'
+import { SheetList } from '@/ui/SheetList'
 import { Text } from '@/ui/Text'
-import { space } from '@/ui/tokens'
 import type { LoadedBook } from '../createPlayer'
 import { usePlayer } from '../parts/usePlayer'
 import { player } from '../player'
@@ -27,7 +25,6 @@ export function ChapterSheet({ book, chapters, ...sheet }: SheetProps & LoadedBo
 function ChapterList({ chapters, onChosen }: Pick<LoadedBook, 'chapters'> & { onChosen(): void }) {
   const chapterIndex = usePlayer('chapterIndex') ?? 0
   const current = usePlayer('finished') ? chapters.length : chapterIndex
-  const { bottom } = useSafeAreaInsets()
   const [query, setQuery] = useState('')
   const [rowsAbove, setRowsAbove] = useState<number>()
   const found = useMemo(() => {
@@ -54,15 +51,13 @@ function ChapterList({ chapters, onChosen }: Pick<LoadedBook, 'chapters'> & { on
         }
       >
         {!!rowsAbove && (
-          <FlashList
+          <SheetList
             // Each search starts at its top, and clearing it returns to the current chapter.
             key={query}
             data={found}
             extraData={current}
             initialScrollIndex={query ? 0 : Math.max(0, chapterIndex - rowsAbove)}
             keyExtractor={String}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ paddingBottom: bottom + space.xl }}
             ListEmptyComponent={
               <Text color="secondary" centered>
                 No chapter matches. Try a number, or fewer words.

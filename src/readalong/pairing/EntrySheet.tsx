@@ -1,22 +1,19 @@
-import { FlashList } from '@shopify/flash-list'
 import { useState } from 'react'
 import { View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { PairedBook } from '@/alignment/pairing/pairedBook'
 import { formatPercent } from '@/lib/format'
 import { fold, matcherFor } from '@/lib/text'
 import { Chip } from '@/ui/Chip'
+import { OutlineRow } from '@/ui/OutlineRow'
 import { SearchField } from '@/ui/SearchField'
 import { Sheet } from '@/ui/Sheet'
+import { SheetList } from '@/ui/SheetList'
 import { Text } from '@/ui/Text'
-import { themedStyles } from '@/ui/theme'
-import { radius, space, TARGET_DP } from '@/ui/tokens'
-import { Touch } from '@/ui/Touch'
+import { space } from '@/ui/tokens'
 import { isCorrected } from './PairingRow'
 
 const SEARCH_FROM_ENTRIES = 50
 const ROWS_ABOVE_CURRENT = 3
-const MAX_INDENTS = 3
 
 interface Props {
   paired: PairedBook
@@ -28,8 +25,6 @@ interface Props {
 }
 
 function Entries({ paired, chapter, onChoose }: Props) {
-  const styles = useStyles()
-  const { bottom } = useSafeAreaInsets()
   const [query, setQuery] = useState('')
   const { entries, length } = paired.outline
   const current = paired.pairing[chapter]?.entry
@@ -37,7 +32,7 @@ function Entries({ paired, chapter, onChoose }: Props) {
   const listed = entries.filter(({ title }) => matches(fold(title)))
   return (
     <>
-      <View style={styles.chips}>
+      <View style={{ flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm }}>
         <Chip icon="block" title="No text" onPress={() => onChoose(null)} />
         {isCorrected(paired, chapter) && (
           <Chip icon="undo" title="Pair automatically" onPress={() => onChoose(undefined)} />
@@ -46,7 +41,7 @@ function Entries({ paired, chapter, onChoose }: Props) {
       {entries.length >= SEARCH_FROM_ENTRIES && (
         <SearchField label="Search the contents" value={query} onChangeText={setQuery} />
       )}
-      <FlashList
+      <SheetList
         key={query}
         data={listed}
         initialScrollIndex={
@@ -54,27 +49,16 @@ function Entries({ paired, chapter, onChoose }: Props) {
             ? current - ROWS_ABOVE_CURRENT
             : undefined
         }
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: bottom + space.xl }}
         ListEmptyComponent={<Text color="secondary">Nothing found. Try fewer words.</Text>}
-        renderItem={({ item }) => {
-          const isCurrent = item === entries[current ?? -1]
-          const marginLeft = Math.min(item.depth, MAX_INDENTS) * space.lg
-          return (
-            <Touch
-              aria-current={isCurrent}
-              onPress={() => onChoose(item.offset)}
-              style={[styles.row, isCurrent && styles.current]}
-            >
-              <Text variant="control" numberOfLines={2} style={{ flex: 1, marginLeft }}>
-                {item.title}
-              </Text>
-              <Text variant="mono" color={isCurrent ? 'text' : 'secondary'}>
-                {formatPercent(item.offset / Math.max(1, length))}
-              </Text>
-            </Touch>
-          )
-        }}
+        renderItem={({ item }) => (
+          <OutlineRow
+            title={item.title}
+            depth={item.depth}
+            isCurrent={item === entries[current ?? -1]}
+            figure={formatPercent(item.offset / Math.max(1, length))}
+            onPress={() => onChoose(item.offset)}
+          />
+        )}
       />
     </>
   )
@@ -95,17 +79,3 @@ export function EntrySheet(props: Props) {
     </Sheet>
   )
 }
-
-const useStyles = themedStyles((colors) => ({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  row: {
-    minHeight: TARGET_DP,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.row,
-  },
-  current: { backgroundColor: colors.selection },
-}))

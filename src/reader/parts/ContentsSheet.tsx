@@ -1,16 +1,11 @@
-import { FlashList } from '@shopify/flash-list'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from '@/lib/useStore'
 import { EmptyState } from '@/ui/EmptyState'
+import { OutlineRow } from '@/ui/OutlineRow'
 import { Sheet } from '@/ui/Sheet'
-import { Text } from '@/ui/Text'
-import { themedStyles } from '@/ui/theme'
-import { radius, space, TARGET_DP } from '@/ui/tokens'
-import { Touch } from '@/ui/Touch'
+import { SheetList } from '@/ui/SheetList'
 import type { Reader } from '../createReader'
 import type { ContentsRow } from '../messages'
 
-const DEEPEST_INDENT = 4
 const ROWS_ABOVE_CURRENT = 3
 
 interface Props {
@@ -43,46 +38,22 @@ export function ContentsSheet(props: Props) {
 }
 
 function Entries({ reader, contents, onClose }: Props) {
-  const styles = useStyles()
   const current = useStore(reader.place, (place) => place?.entryIndex)
   return (
-    <FlashList
+    <SheetList
       data={contents}
       initialScrollIndex={Math.max(0, (current ?? 0) - ROWS_ABOVE_CURRENT)}
-      contentContainerStyle={{ paddingBottom: useSafeAreaInsets().bottom + space.xl }}
       renderItem={({ item: { title, depth }, index }) => (
-        <Touch
-          label={index === current ? `${title}, current` : title}
-          style={[
-            styles.row,
-            { paddingLeft: space.md + space.lg * Math.min(depth, DEEPEST_INDENT) },
-            index === current && styles.current,
-          ]}
+        <OutlineRow
+          title={title}
+          depth={depth}
+          isCurrent={index === current}
           onPress={() => {
             onClose()
             reader.jump({ entryIndex: index })
           }}
-        >
-          <Text
-            variant={index === current ? 'control' : 'detail'}
-            numberOfLines={3}
-            style={styles.title}
-          >
-            {title}
-          </Text>
-        </Touch>
+        />
       )}
     />
   )
 }
-
-const useStyles = themedStyles((colors) => ({
-  row: {
-    minHeight: TARGET_DP,
-    justifyContent: 'center',
-    padding: space.md,
-    borderRadius: radius.row,
-  },
-  current: { backgroundColor: colors.selection },
-  title: { fontSize: 15, lineHeight: 20 },
-}))

@@ -1,13 +1,12 @@
-import { FlashList } from '@shopify/flash-list'
 import { useEffect, useState } from 'react'
 import { View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { inBackground } from '@/lib/failure'
 import { formatCount, formatPercent } from '@/lib/format'
 import { playFrom } from '@/readalong/playFrom'
 import { IconButton } from '@/ui/IconButton'
 import { SearchField } from '@/ui/SearchField'
 import { Sheet } from '@/ui/Sheet'
+import { SheetList } from '@/ui/SheetList'
 import { Text } from '@/ui/Text'
 import { themedStyles } from '@/ui/theme'
 import { space } from '@/ui/tokens'
@@ -29,7 +28,6 @@ interface Props {
 /** The query and its results last while the book is open. */
 export function SearchSheet({ reader, contents, open, onClose }: Props) {
   const styles = useStyles()
-  const { bottom } = useSafeAreaInsets()
   const [typed, setTyped] = useState('')
   const [found, setFound] = useState({ query: '', hits: [] as Hit[], status: 'done' })
   const query = typed.trim()
@@ -68,12 +66,9 @@ export function SearchSheet({ reader, contents, open, onClose }: Props) {
       <Text variant="detail" color="secondary" aria-live="polite">
         {query && summary}
       </Text>
-      <FlashList
+      <SheetList
         data={found.hits}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: bottom + space.xl }}
         renderItem={({ item: { cfi, before, match, after, entryIndex, fraction } }) => (
           <View style={styles.row}>
             <Touch
