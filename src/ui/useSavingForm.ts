@@ -1,4 +1,5 @@
 import { usePreventRemove } from 'expo-router'
+import { useState } from 'react'
 import { confirm } from './confirm'
 import { goBack } from './goBack'
 import { haptics } from './haptics'
@@ -6,11 +7,13 @@ import { useAction } from './useAction'
 
 /** Asks before the screen is left with something unsaved. Gives a function that leaves unasked. */
 export function useUnsavedGuard(unsaved: boolean) {
-  const allowLeaving = usePreventRemove(unsaved, async () => {
+  const [isLeaving, setIsLeaving] = useState(false)
+  const allowLeaving = usePreventRemove(unsaved && !isLeaving, async () => {
     const question = { title: 'Discard your changes?', action: 'Discard', danger: true }
     if (await confirm(question)) leave()
   })
   function leave() {
+    setIsLeaving(true)
     allowLeaving()
     goBack()
   }
