@@ -1,28 +1,19 @@
 import { useEffect } from 'react'
 import { AppState } from 'react-native'
-import { inBackground, unattendedFailures } from '@/lib/failure'
+import { inBackground } from '@/lib/failure'
 import { formatClock } from '@/lib/format'
 import { files } from '@/platform/files'
 import { watchAcceleration } from '@/platform/shake'
 import { watchShortcuts } from '@/platform/shortcuts'
 import { haptics } from '@/ui/haptics'
 import { showToast } from '@/ui/toast'
+import { announceFailures } from './announceFailures'
 import { systemClock } from './clock'
 import { keepLockScreen } from './lockScreen'
 import { playbackPrefs } from './playbackPrefs'
 import { audioEngine, player } from './player'
 import { shakeToExtend } from './shakeToExtend'
 import { EXTENSION_MINUTES } from './sleep'
-
-/** A failure of a book that was only loaded ahead waits on the Player until Play is pressed. */
-function announceFailures() {
-  let wasPlaying = false
-  return player.state.subscribe(() => {
-    const { failure, playing = false } = player.state.get() ?? {}
-    if (failure && wasPlaying) unattendedFailures.emit(failure)
-    wasPlaying = playing
-  })
-}
 
 function connect() {
   const appState = AppState.addEventListener('change', player.checkpoint)

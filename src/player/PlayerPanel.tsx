@@ -1,3 +1,4 @@
+import { useFocusEffect } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -7,6 +8,7 @@ import { Notice } from '@/ui/Notice'
 import { Text } from '@/ui/Text'
 import { useColors } from '@/ui/theme'
 import { space } from '@/ui/tokens'
+import { showFailuresInPlace } from './announceFailures'
 import { Backdrop } from './parts/Backdrop'
 import { BookLine } from './parts/BookLine'
 import { CoverStage } from './parts/CoverStage'
@@ -35,6 +37,7 @@ export function PlayerPanel({ leading, readAlong }: Props) {
   const { page } = useColors()
   const [width, setWidth] = useState(PANEL_DP)
   const [showsPlaces, setShowsPlaces] = useState(false)
+  useFocusEffect(showFailuresInPlace)
   if (!book || !chapters) return null
 
   return (

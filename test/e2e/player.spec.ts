@@ -133,5 +133,6 @@ test('files follow one another, sleep stops at a file’s end, and a missing fil
   await button(page, 'Play').click()
   await expect(page.getByRole('alert')).toContainText('An audio file of this book is missing')
   await expect(page.getByRole('alert')).toContainText('03.mp3')
+  expect(await shown(page, 'An audio file of this book is missing').count()).toBe(1)
   await expect(shown(page, 'Chapter 3 of 4')).toBeVisible()
 })
