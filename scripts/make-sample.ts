@@ -84,5 +84,5 @@ ${each((name) => `<itemref idref="${name}"/>`)}
 }
 
 mkdirSync(FOLDER, { recursive: true })
-makeAudio(join(FOLDER, 'guide.m4b'))
+makeAudio(join(FOLDER, 'narration.m4b'))
 makeEpub(join(FOLDER, 'guide.epub'))

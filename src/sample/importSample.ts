@@ -16,7 +16,7 @@ async function bundledFile(path: string, module: number): Promise<PickedFile> {
 /** The sample ships no markers: it is imported and aligned as any other book is. */
 export async function importSample(): Promise<Book> {
   const [audio, epub] = await Promise.all([
-    bundledFile('guide.m4b', require('../../assets/sample/guide.m4b')),
+    bundledFile('guide.m4b', require('../../assets/sample/narration.m4b')),
     bundledFile('guide.epub', require('../../assets/sample/guide.epub')),
   ])
   const book = await importFiles({ audio: [audio], epub })

@@ -3,7 +3,7 @@ import { button, expect, expectAccessible, openTab, shown, test } from './app'
 import { importBook, pickWith } from './importBook'
 import { epubFile, marked } from './readerPage'
 
-const SAMPLE = { audio: ['assets/sample/guide.m4b'], epub: 'assets/sample/guide.epub' }
+const SAMPLE = { audio: ['assets/sample/narration.m4b'], epub: 'assets/sample/guide.epub' }
 
 const ANOTHER_TEXT = `<p>The ferry left the island at dawn with eleven sheep and a broken piano.
 Nobody aboard had slept. By noon the fog had swallowed both shores, and the captain, who distrusted

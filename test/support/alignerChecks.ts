@@ -26,7 +26,7 @@ export async function expectTrueDecoding(view: WebViewDriver) {
 }
 
 export async function expectSampleAligned(view: WebViewDriver, phone: 'ios' | 'android') {
-  const audio = readFileSync('assets/sample/guide.m4b')
+  const audio = readFileSync('assets/sample/narration.m4b')
   const { durationMs, marks } = await readAudioFile(bytesSource(audio))
   const epub = readFileSync('assets/sample/guide.epub')
   const { ending, markers } = await alignAsPhone(view, phone, { audio, durationMs, epub })
