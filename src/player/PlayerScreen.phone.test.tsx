@@ -43,7 +43,7 @@ test('the Player’s controls command the engine, and a tick renders only the ti
   await press('Play')
   await pass(1000)
   expect(rig.heard().ms).toBeGreaterThan(630_000)
-  expect(screen.getByRole('slider', { name: 'Position in chapter' })).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable', { name: 'Position in chapter' })).toHaveAccessibilityValue({
     text: /^0:3\d of 10:00$/,
   })
 

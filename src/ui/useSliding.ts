@@ -68,7 +68,8 @@ export function useSliding(options: SlidingOptions) {
     /** Spread these on the view inside the GestureDetector. */
     trackProps: {
       accessible: true,
-      role: 'slider',
+      // iOS gives `role: 'slider'` no trait, so VoiceOver could not move it.
+      accessibilityRole: 'adjustable',
       tabIndex: 0,
       'aria-label': label,
       // Phones take whole numbers only, so the words carry the value.
