@@ -44,6 +44,16 @@ const BOOKS = {
   vertical: numberedBook('<style>html { -epub-writing-mode: vertical-rl }</style>', 'rtl'),
 }
 
+/** Two chapters of numbered words, each long enough for its far text to be set aside. */
+const LONG_CHAPTERS = buildEpub({
+  sections: [0, 6000].map((from) => {
+    const word = (at: number) => (at % 7 === 0 ? `<em>w${from + at}</em>` : `w${from + at}`)
+    const paragraph = (at: number) => Array.from({ length: 60 }, (_, n) => word(at + n)).join(' ')
+    const paragraphs = Array.from({ length: 100 }, (_, n) => `<p>${paragraph(n * 60)}</p>`)
+    return `<section>${paragraphs.join('')}</section>`
+  }),
+})
+
 const WIDE_BLOCKS = buildEpub({
   sections: [
     `<table id="wide"><tr>${'<td>unbreakable</td>'.repeat(12)}<td>needle</td></tr></table>
@@ -81,6 +91,19 @@ export function checkReaderPage(engine: string, withView: WithView, { corpus = f
         expect(await run(book, 'changesThatLoseThePlace()')).toEqual([])
       }))
   }
+
+  test(`in ${engine}, a long chapter misses no word either way after a change of size`, () =>
+    withProbe(async (run) => {
+      for (const flow of FLOWS) {
+        const { sidesSetAside, screens } = await run(LONG_CHAPTERS, `screensAfterChange("${flow}")`)
+        expect(sidesSetAside, flow).toEqual(['behind', 'ahead'])
+        const numbers = screens.map((words) => words.map((word) => Number(word.slice(1))))
+        const seen = [...new Set<number>(numbers.flat())].sort((a, b) => a - b)
+        expect(seen[0], flow).toBeLessThan(5900)
+        expect(seen.at(-1), flow).toBeGreaterThan(6600)
+        expect(seen, flow).toEqual(seen.map((_, index) => seen[0] + index))
+      }
+    }))
 
   test(`in ${engine}, a hostile book runs and loads nothing, while links and selection still work`, async () => {
     const server = await startStandIn((_, response) => response.end())

@@ -69,7 +69,7 @@ async function open(prefs: Partial<ReaderPrefs> = {}) {
   }
 
   const sections = () => [...view.document.querySelectorAll('iframe')].map((f) => f.contentDocument)
-  return { reader, frame, failures, style, words, after, sections }
+  return { reader, frame, view, failures, style, words, after, sections }
 }
 
 const probe = {
@@ -109,6 +109,23 @@ const probe = {
       if (!(await words()).includes(word) || reader.place.get().cfi !== cfi) lost.push(name)
     }
     return lost
+  },
+
+  /** The words on each screen, when reading back and then on from a chapter's start after a change of size. */
+  async screensAfterChange(flow: ReaderPrefs['flow']) {
+    const { reader, view, style, words, after, sections } = await open({ flow })
+    await after(messages.placeChanged, () => reader.jump({ entryIndex: 1 }))
+    await until('the chapter before has come', () => sections().length === 2)
+    await words()
+    style({ sizePt: 18 })
+    const sidesSetAside = sections().map((inner) => inner.querySelector('[data-far]')?.dataset.far)
+    const screens = [await words()]
+    const [back, on] = flow === 'pages' ? [2, 9] : [6, 15]
+    for (const step of [...Array(back).fill(-1), ...Array(on).fill(1)]) {
+      await after(messages.placeChanged, () => reader.turn(step))
+      screens.push(wordsOnScreen(view).split(' '))
+    }
+    return { sidesSetAside, screens }
   },
 
   /** For each table, code block and picture: whether it stays on screen, and whether it scrolls. */

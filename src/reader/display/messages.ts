@@ -10,6 +10,9 @@ export const setStyle = defineMessage(
   v.object({ prefs: PrefsSchema, systemIsDark: v.boolean(), family: v.optional(Family) }),
 )
 
+/** The user is choosing, so the page gets ready to change quickly. */
+export const expectStyle = defineMessage('display.expect', v.null())
+
 const PageFontSchema = v.object({
   family: Family,
   fallback: v.picklist(['serif', 'sans-serif']),

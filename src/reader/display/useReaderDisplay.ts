@@ -5,7 +5,7 @@ import { useIsPro } from '@/pro/entitlement'
 import type { ReaderHandle } from '../readerHandle'
 import { chosenFont, familyOf, type Font } from './fonts/chosenFont'
 import { readPageFont } from './fonts/pageFont'
-import { addFont, fontRefused, setStyle } from './messages'
+import { addFont, expectStyle, fontRefused, setStyle } from './messages'
 import { BUNDLED_FONTS, DEFAULT_PREFS } from './prefs'
 import { changePrefs, readerPrefs } from './readerPrefs'
 
@@ -71,8 +71,9 @@ export function useReaderDisplay(reader: ReaderHandle, isChoosing: boolean) {
     const timers = onOffer.map((font, index) =>
       setTimeout(() => Promise.allSettled([sendFont(font)]), (index + 2) * AHEAD_PAUSE_MS),
     )
+    timers.push(setTimeout(() => reader.send(expectStyle, null), 2 * AHEAD_PAUSE_MS))
     return () => timers.forEach(clearTimeout)
-  }, [sendFont, isChoosing, isPro])
+  }, [reader, sendFont, isChoosing, isPro])
 
   useEffect(
     () => reader.on(fontRefused, (cause) => giveUpFont(new Failure(FONT_FAILED, cause))),

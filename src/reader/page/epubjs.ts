@@ -12,4 +12,9 @@ export interface Contents {
 
 declare const ePub: { Contents: new (document: Document, content: HTMLElement) => Contents }
 
-export const contentsOf = (document: Document) => new ePub.Contents(document, document.body)
+export function contentsOf(document: Document) {
+  const contents = new ePub.Contents(document, document.body)
+  // This only stops its listeners, one of which measures every line after each change of size.
+  contents.destroy()
+  return contents
+}

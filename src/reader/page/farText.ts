@@ -1,36 +1,112 @@
+import { elementAt, isElement } from './dom'
 import type { Frame } from './frame'
 import type { Span } from './geometry'
+import type { Scroller } from './scroller'
 import type { Strip } from './strip'
 
 /** Less text than this is laid out quickly enough as it is. */
 const LEAST_CHARACTERS = 20_000
+/** What comes back at a time: about two frames' work. */
+const SLICE_CHARACTERS = 20_000
+/** In screens from the leading edge. It is more than the filler asks for, so little is undone at once. */
+const NEAR = { start: -3, end: 5 }
 const DEEPEST_WRAPPER = 4
 
-export const FAR_TEXT_CSS = '[data-far] { content-visibility: hidden !important }'
+export const SIDES = ['ahead', 'behind'] as const
+export type Side = (typeof SIDES)[number]
 
-/**
- * Leaves the blocks outside `near` out of layout, so that a change shows as soon as one screen is
- * laid out. Gives the undo, or nothing where there was nothing to gain.
- */
-export function setFarTextAside(strip: Strip, near: Span): (() => void) | undefined {
-  const far: Element[] = []
+export const isSetAside = (node: Node) => !!elementAt(node)?.closest('[data-far]')
 
-  function collect(frame: Frame, parent: Element, depth: number) {
-    for (const block of parent.children) {
-      const rect = block.getBoundingClientRect()
-      if (rect.width === 0 || rect.height === 0) continue
-      const { start, end } = strip.spanIn(frame, rect)
-      if (end < near.start || start > near.end) far.push(block)
-      else if (end > near.end || start < near.start) {
-        if (depth < DEEPEST_WRAPPER) collect(frame, block, depth + 1)
-      }
-    }
+/** A plain stack of blocks, which keep their lines and their numbers when others are left out. */
+function isDivisible(parent: Element) {
+  const displayOf = (element: Element) => getComputedStyle(element).display
+  if (parent.localName === 'ol' || !/^(block|flow-root)$/.test(displayOf(parent))) return false
+  return [...parent.childNodes].every(
+    (node) =>
+      (isElement(node) && !displayOf(node).startsWith('inline')) || !node.textContent?.trim(),
+  )
+}
+
+const usesCounters = ({ document }: Frame) =>
+  [...document.querySelectorAll('style[data-publisher]')].some(({ textContent }) =>
+    textContent.includes('counter-increment'),
+  )
+
+/** The largest blocks that lie wholly outside `near`. */
+function farBlocksOf(root: Element, spanOf: (rect: DOMRect) => Span, near: Span) {
+  const far: Record<Side, Element[]> = { ahead: [], behind: [] }
+  const unplaced: Element[] = []
+  let hasPassed = false
+
+  function visit(block: Element, depth: number) {
+    if (block.hasAttribute('data-far')) return
+    if (hasPassed) return void far.ahead.push(block)
+    const rect = block.getBoundingClientRect()
+    if (rect.width === 0 || rect.height === 0) return void unplaced.push(block)
+    const { start, end } = spanOf(rect)
+    if (end < near.start) far.behind.push(...unplaced.splice(0), block)
+    else if (start > near.end) {
+      far.ahead.push(block)
+      // A box that is placed by hand says nothing about those after it.
+      hasPassed = getComputedStyle(block).position === 'static'
+    } else if (end > near.end || start < near.start) divide(block, depth + 1)
   }
 
-  const frames = strip.frames().filter(({ isFixed }) => !isFixed)
-  const characters = frames.reduce((sum, { root }) => sum + root.element.textContent.length, 0)
-  if (characters < LEAST_CHARACTERS) return undefined
-  for (const frame of frames) collect(frame, frame.root.element, 0)
-  for (const block of far) block.setAttribute('data-far', '')
-  return () => far.forEach((block) => block.removeAttribute('data-far'))
+  function divide(parent: Element, depth: number) {
+    if (depth > DEEPEST_WRAPPER || !isDivisible(parent)) return
+    for (const block of parent.children) visit(block, depth)
+  }
+
+  divide(root, 0)
+  return far
+}
+
+export type FarText = ReturnType<typeof createFarText>
+
+/**
+ * Leaves the far ends of the first and the last section out of layout until the reader comes near,
+ * so that a change of style costs a few screens of text however long the chapter is.
+ * `content-visibility` would not do: each measuring inside such a block lays the section out again.
+ */
+export function createFarText(strip: Strip, scroller: Scroller) {
+  const frameOn = (side: Side) => strip.frames().at(side === 'ahead' ? -1 : 0)
+  const selectorOf = (side: Side) => `[data-far="${side}"]`
+
+  function blocksToSetAside(side: Side) {
+    const frame = frameOn(side)
+    if (!frame || frame.isFixed || frame.characters < LEAST_CHARACTERS) return []
+    const root = frame.root.element
+    const screen = scroller.screenLength()
+    const near = {
+      start: side === 'behind' ? NEAR.start * screen : -Infinity,
+      end: side === 'ahead' ? NEAR.end * screen : Infinity,
+    }
+    // Pages are cut from their section's start, so behind the screen a section goes whole or stays.
+    if (side === 'behind' && scroller.isPaged())
+      return strip.spanOfFrame(frame).end <= 1 && isDivisible(root) ? [...root.children] : []
+    if (side === 'behind' && usesCounters(frame)) return []
+    return farBlocksOf(root, strip.spanFinder(frame), near)[side]
+  }
+
+  return {
+    /** While this is true, the section on that side is longer than it looks. */
+    hasOn: (side: Side) => !!frameOn(side)?.document.querySelector(selectorOf(side)),
+
+    setAside() {
+      const [ahead, behind] = [blocksToSetAside('ahead'), blocksToSetAside('behind')]
+      for (const block of ahead) block.setAttribute('data-far', 'ahead')
+      for (const block of behind) block.setAttribute('data-far', 'behind')
+    },
+
+    /** Takes back the nearest blocks of one side, or all of them. */
+    restore(side: Side, isAll = false) {
+      const blocks = [...(frameOn(side)?.document.querySelectorAll(selectorOf(side)) ?? [])]
+      let left = isAll || (side === 'behind' && scroller.isPaged()) ? Infinity : SLICE_CHARACTERS
+      for (const block of side === 'ahead' ? blocks : blocks.reverse()) {
+        if (left <= 0) break
+        block.removeAttribute('data-far')
+        left -= block.textContent.length
+      }
+    },
+  }
 }

@@ -1,5 +1,6 @@
 import type { createQueue } from '@/lib/queue'
 import { nextTask } from './dom'
+import { isSetAside, type FarText, type Side } from './farText'
 import type { Frame } from './frame'
 import type { Scroller } from './scroller'
 import type { Geometry } from './sectionLayout'
@@ -12,17 +13,19 @@ const BEHIND = 2
 interface Options {
   strip: Strip
   scroller: Scroller
+  farText: FarText
   inTurn: ReturnType<typeof createQueue>
   geometry(): Geometry
-  /** True while the sections' lengths are not yet real. */
+  /** True while a change of style is on its way to the screen. */
   isHeld(): boolean
   add(frame: Frame): void
   keepingPlace(change: () => void): void
+  restoreFarText(side: Side, isAll?: boolean): void
 }
 
 /** Keeps sections and pictures loaded around the screen, so that the book reads as one text. */
 export function createFiller(options: Options) {
-  const { strip, scroller, inTurn, geometry, add, keepingPlace } = options
+  const { strip, scroller, farText, inTurn, geometry, add, keepingPlace, restoreFarText } = options
   /** Each has been reported once; reading goes on past it. */
   const unreadable = new Set<number>()
   let filling: Promise<void> | undefined
@@ -37,16 +40,21 @@ export function createFiller(options: Options) {
     unreadable.add(index)
     const frame = await strip.open(index, side)
     unreadable.delete(index)
-    if (side === 'append') return add(frame)
     // What comes in behind moves the offset, which must wait for a fling or a glide to end.
-    while (scroller.isMoving()) await new Promise((wake) => setTimeout(wake, 30))
-    keepingPlace(() => add(frame))
+    while (side === 'prepend' && scroller.isMoving())
+      await new Promise((wake) => setTimeout(wake, 30))
+    // A change of style may have come meanwhile, and no text may be missing between two sections.
+    restoreFarText(side === 'append' ? 'ahead' : 'behind', true)
+    if (side === 'append') add(frame)
+    else keepingPlace(() => add(frame))
   }
 
   function nearPicture(screen: number, fromPx: number) {
     for (const frame of strip.frames()) {
+      const spanOf = strip.spanFinder(frame)
       for (const picture of frame.pendingPictures) {
-        const { start } = strip.spanIn(frame, picture.element.getBoundingClientRect())
+        if (isSetAside(picture.element)) continue
+        const { start } = spanOf(picture.element.getBoundingClientRect())
         if (start >= fromPx && start < AHEAD * screen) return { frame, picture }
       }
     }
@@ -65,8 +73,11 @@ export function createFiller(options: Options) {
     const near = scroller.isGliding()
       ? undefined
       : nearPicture(screen, isStill ? -BEHIND * screen : 0)
+    const isShortAhead = strip.spanOfFrame(last).end < AHEAD * screen
+    const isShortBehind = strip.spanOfFrame(first).start > -BEHIND * screen
 
-    if (next !== undefined && strip.spanOfFrame(last).end < AHEAD * screen) {
+    if (isShortAhead && farText.hasOn('ahead')) restoreFarText('ahead')
+    else if (isShortAhead && next !== undefined) {
       await load(next, 'append')
     } else if (near) {
       const showPicture = await near.picture.load()
@@ -74,7 +85,8 @@ export function createFiller(options: Options) {
       await showPicture()
       keepingPlace(() => near.frame.measure(geometry()))
     } else if (!isStill) return false
-    else if (previous !== undefined && strip.spanOfFrame(first).start > -BEHIND * screen) {
+    else if (isShortBehind && farText.hasOn('behind')) restoreFarText('behind')
+    else if (isShortBehind && previous !== undefined) {
       await load(previous, 'prepend')
     } else if (strip.spanOfFrame(first).end < -2 * BEHIND * screen) {
       keepingPlace(() => strip.remove(first))

@@ -4,7 +4,6 @@ import { buildDocument } from './buildDocument'
 import { addStyle } from './dom'
 import type { ContentRoot } from './domCfi'
 import { contentsOf } from './epubjs'
-import { FAR_TEXT_CSS } from './farText'
 import { loadFirstPictures } from './pictures'
 import { applyPublisherStyles } from './publisherStyles'
 import { createResources } from './resources'
@@ -70,7 +69,7 @@ export async function openFrame(epub: Epub, index: number, tree: MarkupElement, 
   const isSvg = tree.name === 'svg'
   const fixedSize =
     isSvg || epub.spine[index].isFixed ? designedSizeOf(tree, found.viewport) : undefined
-  addStyle(document, fixedSize ? FIXED_CSS : FRAME_CSS + FAR_TEXT_CSS)
+  addStyle(document, fixedSize ? FIXED_CSS : FRAME_CSS)
   iframe.classList.toggle('fixed', fixedSize !== undefined)
   const resources = createResources(epub)
   const styles = await applyPublisherStyles(document, href, found, resources)
@@ -121,13 +120,13 @@ export async function openFrame(epub: Epub, index: number, tree: MarkupElement, 
     root: { index, element, steps } satisfies ContentRoot,
     isFixed: fixedSize !== undefined,
     isVertical,
+    characters: element.textContent.length,
     links: found.links,
     pendingPictures,
     measure,
     loadFontsInUse: styles.loadFontsInUse,
     origin: () => iframe.getBoundingClientRect(),
     close() {
-      contents.destroy()
       slot.remove()
       void resources.release()
     },

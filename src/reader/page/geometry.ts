@@ -58,6 +58,7 @@ export function firstPointShown(node: Node, spanOf: (rect: DOMRect) => Span): Do
   }
   for (const child of node.childNodes) {
     if (isElement(child)) {
+      if (child.hasAttribute('data-far')) continue
       const rect = child.getBoundingClientRect()
       if (hasArea(rect) && spanOf(rect).end <= 0) continue
     }

@@ -32,6 +32,7 @@ export const FRAME_CSS = `@layer frame {
   [data-wide] { display: block !important; overflow: auto !important; box-sizing: border-box !important;
     max-inline-size: 100% !important; min-inline-size: 0 !important; margin-inline: 0 !important;
     max-block-size: var(--wide-limit) !important; }
+  [data-far] { display: none !important; }
 }
 :where(body > :not([dir])) { direction: var(--text-direction); }`
 

@@ -33,7 +33,12 @@ export function createStrip({ epub, textOf, element, scroller, prepare }: StripO
   const frameAt = (index: number) => frames.find((frame) => frame.index === index)
   const frameOf = (node: Node) => frames.find(({ document }) => document === node.ownerDocument)
   const spanOfFrame = (frame: Frame) => scroller.spanOf(frame.slot.getBoundingClientRect())
-  const spanIn = (frame: Frame, rect: DOMRect) => scroller.spanOf(rect, frame.origin())
+
+  /** Places a section's rectangles on screen, for as long as nothing moves. */
+  function spanFinder(frame: Frame) {
+    const origin = frame.origin()
+    return (rect: DOMRect) => scroller.spanOf(rect, origin)
+  }
 
   return {
     frames: () => frames,
@@ -41,7 +46,7 @@ export function createStrip({ epub, textOf, element, scroller, prepare }: StripO
     allFrames: () => [...frames, ...arriving],
     frameAt,
     spanOfFrame,
-    spanIn,
+    spanFinder,
 
     /** The section that reading goes on to. Notes and the like are reached by their links only. */
     neighbourOf(index: number, step: 1 | -1): number | undefined {
@@ -89,7 +94,7 @@ export function createStrip({ epub, textOf, element, scroller, prepare }: StripO
       // What overflows a wide block is on that block's page, wherever it is scrolled to.
       const block = scroller.isPaged() ? wideBlockAround(at) : undefined
       const rect = block?.getBoundingClientRect() ?? rectAt(frame.root.element, at)
-      return rect ? spanIn(frame, rect) : { start: whole.end - 2, end: whole.end }
+      return rect ? spanFinder(frame)(rect) : { start: whole.end - 2, end: whole.end }
     },
 
     /** Scrolls the wide table or code that holds a place, if one does, until the place shows. */
@@ -108,9 +113,7 @@ export function createStrip({ epub, textOf, element, scroller, prepare }: StripO
 
     linesOf(range: Range): Span[] {
       const frame = frameOf(range.startContainer)
-      if (!frame) return []
-      const origin = frame.origin()
-      return lineRectsOf(range).map((rect) => scroller.spanOf(rect, origin))
+      return frame ? lineRectsOf(range).map(spanFinder(frame)) : []
     },
 
     firstPointShown(): CfiPoint | undefined {
@@ -118,8 +121,7 @@ export function createStrip({ epub, textOf, element, scroller, prepare }: StripO
         const { start, end } = spanOfFrame(frame)
         if (end <= 1 || (frame.isFixed && start + end < 0)) continue
         if (frame.isFixed || start >= -1) return startOfSection(frame.index)
-        const origin = frame.origin()
-        const point = firstPointShown(frame.root.element, (rect) => scroller.spanOf(rect, origin))
+        const point = firstPointShown(frame.root.element, spanFinder(frame))
         if (point) return cfiPointOf(frame.root, point)
       }
       return undefined

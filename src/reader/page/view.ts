@@ -3,7 +3,7 @@ import { clamp } from '@/lib/numbers'
 import { createQueue } from '@/lib/queue'
 import { createSignal } from '@/lib/store'
 import type { Layout } from '../messages'
-import { setFarTextAside } from './farText'
+import { createFarText, isSetAside, SIDES, type Side } from './farText'
 import { createFiller } from './filler'
 import type { Frame } from './frame'
 import type { Span } from './geometry'
@@ -21,9 +21,8 @@ const TURN_MS = 220
 const FOLLOW_MS = 450
 /** Further than this many screens, a glide would be a blur. */
 const LONGEST_GLIDE = 2
-/** After a change of style, text this many screens away waits this long for its layout. */
-const FAR_SCREENS = 3
-const FAR_TEXT_WAIT_MS = 250
+/** After a change of style nothing is loaded for this long, so that the change is painted first. */
+const HOLD_MS = 250
 /** EPUB 2 has no way to state the direction of its pages. */
 const RIGHT_TO_LEFT_LANGUAGE = /^(ar|fa|he|ur|yi)\b/i
 
@@ -46,14 +45,14 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
   let geometry = measureScreen()
   const scroller = createScroller(element, geometry)
   const strip = createStrip({ ...options, scroller })
+  const farText = createFarText(strip, scroller)
   /** Only a move replaces it, so that no number of reflows or reopenings makes it drift. */
   let anchor: Anchor | undefined
   let hasMoved = false
   /** Counts moves; one that finds a later number has been overtaken. */
   let moves = 0
   let turningTo: number | undefined
-  let restoreFarText: (() => void) | undefined
-  let farTextTimer: number | undefined
+  let reflowsUnderWay = 0
 
   function measureScreen(): Geometry {
     const isPaged = layout.flow === 'pages'
@@ -114,6 +113,8 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
     if (JSON.stringify(next) !== JSON.stringify(geometry)) {
       const isNewFlow = next.isPaged !== geometry.isPaged
       scroller.setTrack((geometry = next))
+      // Pages are cut from their section's start.
+      if (isNewFlow && next.isPaged) farText.restore('behind', true)
       if (anchor) anchor.startPx = isNewFlow ? TOP_GAP_PX : Math.min(anchor.startPx, screen() / 2)
     }
     for (const frame of strip.frames()) frame.measure(geometry)
@@ -131,27 +132,28 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
     }
   }
 
+  /** Gives how far that has moved the offset. */
+  function restoreFarText(side: Side, isAll = false) {
+    if (!farText.hasOn(side)) return 0
+    const before = scroller.offset()
+    keepingPlace(() => {
+      farText.restore(side, isAll)
+      layOutAll()
+    })
+    return scroller.offset() - before
+  }
+
   const fill = createFiller({
     strip,
     scroller,
+    farText,
     inTurn,
     add,
     keepingPlace,
+    restoreFarText,
     geometry: () => geometry,
-    isHeld: () => restoreFarText !== undefined,
+    isHeld: () => reflowsUnderWay > 0,
   })
-
-  function finishLayout() {
-    const restore = restoreFarText
-    restoreFarText = undefined
-    clearTimeout(farTextTimer)
-    if (!restore) return
-    keepingPlace(() => {
-      restore()
-      layOutAll()
-    })
-    void fill()
-  }
 
   /** False when another move overtook it. */
   async function glideTo(target: number, durationMs: number) {
@@ -174,7 +176,7 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
     turningTo = undefined
     return inTurn(async () => {
       if (move !== moves) return
-      finishLayout()
+      if (strip.frameAt(point.spineIndex)) for (const side of SIDES) restoreFarText(side, true)
       const frame =
         strip.frameAt(point.spineIndex) ?? (await strip.open(point.spineIndex, 'append'))
       if (!strip.frames().includes(frame)) {
@@ -194,13 +196,12 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
 
   async function reveal(cfi: string) {
     const point = parseCfi(cfi)?.start
-    // The layout that is about to finish is announced, and the caller asks again.
-    if (!point || !anchor || restoreFarText || point.spineIndex >= epub.spine.length) return
-    strip.uncover(point)
-    const first = strip.spanOfPoint(point)
-    if (!first) return show(point, true)
+    if (!point || !anchor || point.spineIndex >= epub.spine.length) return
     const range = strip.rangeOf(cfi)
-    const end = (range && strip.linesOf(range).at(-1)?.end) ?? first.end
+    if (!range || isSetAside(range.startContainer)) return show(point, true)
+    strip.uncover(point)
+    const first = strip.spanOfPoint(point) as Span
+    const end = strip.linesOf(range).at(-1)?.end ?? first.end
     const isInPlace = geometry.isPaged
       ? first.start >= -2 && first.start < screen() - 2
       : first.start >= screen() * BAND.start && end <= screen() * BAND.end
@@ -217,12 +218,18 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
 
   /** A page, or most of a screen. Quick turns add up. `from` is where a drag began. */
   async function turn(step: 1 | 0 | -1, from?: number) {
-    finishLayout()
     const stride = step * screen() * (geometry.isPaged ? 1 : SCROLL_STEP)
     const target = () => {
       const start = from ?? turningTo ?? scroller.offset()
       return (geometry.isPaged ? pageOf(start) : start) + stride
     }
+    // Quick turns leave the filler no rest in which to bring back what is behind.
+    if (target() < screen()) {
+      const shiftPx = restoreFarText('behind')
+      if (from !== undefined) from += shiftPx
+      if (turningTo !== undefined) turningTo += shiftPx
+    }
+    if (target() > scroller.maxOffset()) restoreFarText('ahead')
     // The next section may still be on its way.
     if (from === undefined && target() > scroller.maxOffset()) await fill()
     turningTo = clamp(target(), 0, scroller.maxOffset())
@@ -231,16 +238,18 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
 
   async function reflow(change: () => void | Promise<void>) {
     takeAnchor()
-    // Pages are cut from the section's start, so there all that is behind must be laid out.
-    const start = geometry.isPaged ? -Infinity : -FAR_SCREENS * screen()
-    restoreFarText ??= setFarTextAside(strip, { start, end: FAR_SCREENS * screen() })
-    clearTimeout(farTextTimer)
-    await change()
-    await Promise.all(strip.frames().map((frame) => frame.loadFontsInUse()))
-    keepingPlace(layOutAll)
-    clearTimeout(farTextTimer)
-    farTextTimer = window.setTimeout(finishLayout, FAR_TEXT_WAIT_MS)
-    void fill()
+    farText.setAside()
+    reflowsUnderWay++
+    try {
+      await change()
+      await Promise.all(strip.frames().map((frame) => frame.loadFontsInUse()))
+      keepingPlace(layOutAll)
+    } finally {
+      setTimeout(() => {
+        reflowsUnderWay--
+        void fill()
+      }, HOLD_MS)
+    }
   }
 
   scroller.onUserScroll(() => {

@@ -1,6 +1,6 @@
 import { fromBase64 } from '@/lib/base64'
 import type { ReaderPage, Section } from '../../page/readerPage'
-import { addFont, fontRefused, setStyle, type PageFont } from '../messages'
+import { addFont, expectStyle, fontRefused, setStyle, type PageFont } from '../messages'
 import { DEFAULT_PREFS } from '../prefs'
 import { readerColors } from '../readerColors'
 import { layered } from './css'
@@ -96,6 +96,8 @@ export function installDisplay(page: ReaderPage): void {
     fonts.set(family, { family, fallback, faces: loaded })
     if (family === wanted?.family) restyle()
   })
+  // A reflow sets far text aside, which is most of what the first change would cost.
+  page.on(expectStyle, () => void page.reflow(() => undefined))
   page.on(setStyle, ({ prefs, systemIsDark, family }) => {
     wanted = { prefs, colors: readerColors(prefs, systemIsDark), family }
     restyle()

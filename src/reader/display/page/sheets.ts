@@ -100,7 +100,7 @@ function userRules({ prefs, colors, font }: Look, text: PreparedText): string[] 
       `--box:${colors.box}`,
       `--rule:${colors.border}`,
     ),
-    rule(`:is(${JOINED_SCRIPTS.map((language) => `:lang(${language})`)})`, '--letters:0'),
+    rule(`[lang]:is(${JOINED_SCRIPTS.map((language) => `:lang(${language})`)})`, '--letters:0'),
     rule(
       ':where(body)',
       font && `font-family:${font.family},${font.fallback}`,
