@@ -57,15 +57,8 @@ export function useOpenBook(opening: Opening): Reader {
     [reader, flow, marginPercent, pageColor],
   )
 
-  const noted = useNotedPassages(bookId)
-  useEffect(
-    () =>
-      reader.keep(
-        markNoted,
-        noted.map(({ cfi }) => cfi),
-      ),
-    [reader, noted],
-  )
+  const noted = useNotedPassages(bookId, useStore(reader.shown) !== undefined)
+  useEffect(() => reader.keep(markNoted, noted), [reader, noted])
 
   const { value: target, failure } = useLoad(reader, () => firstTarget(reader, opening))
   useEffect(() => {

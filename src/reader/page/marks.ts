@@ -1,7 +1,8 @@
+import { parseCfi, type CfiRange } from '@/epub/cfi'
 import { addStyle } from './dom'
+import { rangeBetween } from './domCfi'
 import type { Frame } from './frame'
 import { lineRectsOf } from './geometry'
-import type { Strip } from './strip'
 
 /** The fill of each mark where it has to be drawn by hand. */
 const FILLS: Record<string, string | undefined> = {
@@ -32,17 +33,34 @@ function drawBoxes({ document }: Frame, name: string, ranges: Range[]) {
   }
 }
 
-/** Named sets of passages, drawn in whichever of their sections are in the page. */
-export function createMarks(currentStrip: () => Strip | undefined) {
-  const marks = new Map<string, { cfis: string[]; priority: number }>()
+interface Mark {
+  bySection: Map<number, CfiRange[]>
+  priority: number
+  drawnIn: WeakSet<Frame>
+}
 
-  function draw(name: string) {
-    const strip = currentStrip()
-    const { cfis = [], priority = 0 } = marks.get(name) ?? {}
-    const all = cfis.flatMap((cfi) => strip?.rangeOf(cfi) ?? [])
-    for (const frame of strip?.frames() ?? []) {
+function bySectionOf(cfis: string[]) {
+  const sections = new Map<number, CfiRange[]>()
+  for (const range of cfis.flatMap((cfi) => parseCfi(cfi) ?? [])) {
+    const others = sections.get(range.start.spineIndex)
+    if (others) others.push(range)
+    else sections.set(range.start.spineIndex, [range])
+  }
+  return sections
+}
+
+/** Named sets of passages, drawn in whichever of their sections are in the page. */
+export function createMarks(framesInPage: () => Frame[]) {
+  const marks = new Map<string, Mark>()
+
+  function draw({ bySection, priority, drawnIn }: Mark, name: string) {
+    for (const frame of framesInPage()) {
       const view = frame.document.defaultView
-      const ranges = all.filter((range) => range.startContainer.ownerDocument === frame.document)
+      // A highlight moves with its text; a box does not.
+      if (view?.Highlight && drawnIn.has(frame)) continue
+      drawnIn.add(frame)
+      const passages = bySection.get(frame.index) ?? []
+      const ranges = passages.map(({ start, end }) => rangeBetween(frame.root, start, end))
       if (!view?.Highlight) drawBoxes(frame, name, ranges)
       else if (ranges.length === 0) view.CSS.highlights.delete(name)
       else view.CSS.highlights.set(name, Object.assign(new view.Highlight(...ranges), { priority }))
@@ -51,9 +69,10 @@ export function createMarks(currentStrip: () => Strip | undefined) {
 
   return {
     paint(name: string, cfis: string[], priority = 0) {
-      marks.set(name, { cfis, priority })
-      draw(name)
+      const mark = { bySection: bySectionOf(cfis), priority, drawnIn: new WeakSet<Frame>() }
+      marks.set(name, mark)
+      draw(mark, name)
     },
-    redraw: () => [...marks.keys()].forEach(draw),
+    redraw: () => marks.forEach(draw),
   }
 }

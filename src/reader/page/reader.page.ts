@@ -29,7 +29,7 @@ const element = document.body.appendChild(document.createElement('main'))
 const preparers: ((section: Section) => void | Promise<void>)[] = []
 const browsed = createSignal()
 const laidOut = createSignal()
-const marks = createMarks(() => view?.strip)
+const marks = createMarks(() => view?.strip.frames() ?? [])
 let view: View | undefined
 let layout: Layout
 
