@@ -68,6 +68,13 @@ export function comparePoints(a: CfiPoint, b: CfiPoint): number {
 export const compareCfi = (a: string, b: string) =>
   comparePoints(parseValid(a).start, parseValid(b).start)
 
+/** Valid CFIs in reading order, each parsed once. */
+export const inReadingOrder = (cfis: readonly string[]) =>
+  cfis
+    .map((cfi) => ({ cfi, start: parseValid(cfi).start }))
+    .sort((a, b) => comparePoints(a.start, b.start))
+    .map(({ cfi }) => cfi)
+
 export const spineIndexOf = (cfi: string) => parseValid(cfi).start.spineIndex
 
 type LocalPoint = Pick<CfiPoint, 'steps' | 'offset'>

@@ -54,8 +54,11 @@ function parse(text: string, asHtml: boolean) {
   function addText(piece: string) {
     const { children } = parent
     const last = children.length - 1
-    if (last >= 0 && typeof children[last] === 'string') children[last] += piece
-    else if (piece !== '') children.push(piece)
+    if (piece === '') return
+    // Most elements hold one text, and a first push would reserve room for many.
+    if (last < 0) parent.children = [piece]
+    else if (typeof children[last] === 'string') children[last] += piece
+    else children.push(piece)
   }
 
   function closeTo(depth: number) {

@@ -1,6 +1,6 @@
 import { lastIndexWhere } from '@/lib/numbers'
 import { comparePoints, formatCfi, isInText, parseCfi, type CfiPoint } from './cfi'
-import { flattenTree, type FlatText, type Span } from './flattenTree'
+import { flattenTree, stepsOf, type FlatText, type Span } from './flattenTree'
 import { isElement, type MarkupElement } from './markup'
 
 export type { Span }
@@ -28,8 +28,8 @@ function pointAt({ runs, bodySteps }: SectionText, offset: number, isEnd: boolea
     lastIndexWhere(runs.length, (at) => runs[at].start <= character),
   )
   if (!isEnd && offset >= runs[index].end && index + 1 < runs.length) index++
-  const { steps, nodeOffset, start, end } = runs[index]
-  return { steps, offset: nodeOffset + Math.max(0, Math.min(offset, end) - start) }
+  const { path, nodeOffset, start, end } = runs[index]
+  return { steps: stepsOf(path), offset: nodeOffset + Math.max(0, Math.min(offset, end) - start) }
 }
 
 export const cfiAt = (section: SectionText, offset: number) =>
@@ -44,7 +44,7 @@ export function cfiOfSpan(section: SectionText, start: number, end: number): str
 export function offsetOfPoint({ runs }: SectionText, point: CfiPoint): number {
   const startOf = (index: number) => ({
     spineIndex: point.spineIndex,
-    steps: runs[index].steps,
+    steps: stepsOf(runs[index].path),
     offset: runs[index].nodeOffset,
   })
   const index = lastIndexWhere(runs.length, (at) => comparePoints(startOf(at), point) <= 0)
