@@ -1,6 +1,6 @@
 import type { Chapter } from '@/library/model'
 import { clamp } from '@/lib/numbers'
-import { readTitle } from './readTitle'
+import type { Title } from './readTitle'
 import { median, runningTotals } from './statistics'
 import { isRead, lengthOf, type Role, type TextUnits } from './textUnits'
 import { weighTitles } from './titleEvidence'
@@ -35,8 +35,8 @@ const MAX_PADDING_CHARS = 300
 const CREDITS = /\b(credits?|creditos|generique|intro|outro|ansage|absage|audible|copyright)\b/
 
 /** What each step of a pairing costs. Chapters and units are indexes, and ends are exclusive. */
-export function priceSteps(chapters: Chapter[], { units, typicalLength }: TextUnits) {
-  const titles = chapters.map((chapter) => readTitle(chapter.title))
+export function priceSteps(chapters: Chapter[], titles: Title[], text: TextUnits) {
+  const { units, typicalLength } = text
   const evidence = weighTitles(titles, units)
   const durationsMs = chapters.map((chapter) => Math.max(1, chapter.endMs - chapter.startMs))
   const typicalMs = median(durationsMs) ?? 1

@@ -1,3 +1,4 @@
+import type { Steps } from '../steps'
 import type { StepCosts } from './costs'
 import { searchPairing, type FixedStarts, type Match } from './searchPairing'
 import { median } from './statistics'
@@ -10,8 +11,9 @@ const PACE_RANGE = 1.5
 const ODD_PACE_COST = 3
 /** Paces this close give the same pairing. */
 const SAME_PACE = 0.05
-/** Further paces are tried until this many chapters have been searched, which bounds the wait. */
+/** Further paces are tried until this much has been searched, which bounds the wait. */
 const MAX_CHAPTERS_SEARCHED = 1500
+const MAX_UNITS_SEARCHED = 20_000
 /** What a chapter costs when lengths are ignored: more when they look like real speech. */
 const BLIND_COST = 0.8
 const BLIND_COST_OF_SPEECH = 2.5
@@ -33,26 +35,30 @@ interface Found {
 }
 
 /** The pace is unknown, so this searches at each likely one, and once with no regard to lengths. */
-export function findBestPairing(
+export function* findBestPairing(
   { units }: TextUnits,
   costs: StepCosts,
   paces: { whole: number; speaking: number },
   fixed: FixedStarts,
-): Found {
+): Steps<Found> {
   const isWholeBook = isSpeakingPace(paces.whole, paces.speaking)
   const blindCost = isWholeBook ? BLIND_COST_OF_SPEECH : BLIND_COST
-  const blind = searchPairing(units, costs, { blindCost }, fixed)
+  const blind = yield* searchPairing(units, costs, { blindCost }, fixed)
   let best: Found = blind
   const tried: number[] = []
+  const mostPaces = Math.max(
+    1,
+    Math.min(MAX_CHAPTERS_SEARCHED / costs.durationsMs.length, MAX_UNITS_SEARCHED / units.length),
+  )
 
-  function tryPace(msPerChar: number | undefined) {
+  function* tryPace(msPerChar: number | undefined) {
     if (!msPerChar || !Number.isFinite(msPerChar)) return
     if (tried.some((pace) => distance(pace, msPerChar) < SAME_PACE)) return
-    if (tried.length > 1 && tried.length * costs.durationsMs.length > MAX_CHAPTERS_SEARCHED) return
+    if (tried.length > mostPaces) return
     const isOdd = !isSpeakingPace(msPerChar, paces.speaking)
     if (isOdd && isWholeBook) return
     tried.push(msPerChar)
-    const found = searchPairing(units, costs, { msPerChar }, fixed)
+    const found = yield* searchPairing(units, costs, { msPerChar }, fixed)
     const cost = found.cost + (isOdd ? ODD_PACE_COST : 0)
     if (cost < best.cost) best = { cost, matches: found.matches, msPerChar }
   }
@@ -65,15 +71,15 @@ export function findBestPairing(
       }),
     )
 
-  tryPace(paces.whole)
+  yield* tryPace(paces.whole)
   const isClearFit = () => best.msPerChar !== undefined && best.cost < -best.matches.length / 2 - 10
   if (!isClearFit()) {
-    tryPace(paceOf(blind))
+    yield* tryPace(paceOf(blind))
     const typical =
       (median(costs.durationsMs) ?? 0) / (median(units.filter(isRead).map(lengthOf)) ?? 0)
-    for (const factor of [1, 0.85, 1.18, 0.72, 1.39]) tryPace(typical * factor)
-    for (const factor of [1, 0.87, 1.15]) tryPace(paces.speaking * factor)
+    for (const factor of [1, 0.85, 1.18, 0.72, 1.39]) yield* tryPace(typical * factor)
+    for (const factor of [1, 0.87, 1.15]) yield* tryPace(paces.speaking * factor)
   }
-  if (best.msPerChar !== undefined) tryPace(paceOf(best))
+  if (best.msPerChar !== undefined) yield* tryPace(paceOf(best))
   return best
 }

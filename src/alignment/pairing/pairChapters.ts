@@ -1,10 +1,12 @@
 import type { Outline } from '@/epub/outline'
 import { lastIndexWhere } from '@/lib/numbers'
 import type { Chapter } from '@/library/model'
+import { mapInSteps, runAtOnce, type Steps } from '../steps'
 import { priceSteps, type StepCosts } from './costs'
 import type { ChapterHint } from './hints'
 import { offsetAt, withFirmKnots, type Knot } from './knots'
 import { findBestPairing, isSpeakingPace, speakingPaceOf } from './paces'
+import { readTitle } from './readTitle'
 import { JUMP_COST, type Match } from './searchPairing'
 import { isRead, readTextUnits, type TextUnit } from './textUnits'
 
@@ -36,11 +38,6 @@ const unitAt = (units: TextUnit[], offset: number) =>
     lastIndexWhere(units.length, (unit) => units[unit].start <= offset),
   )
 
-function entryOf(units: TextUnit[], unit: number) {
-  while (unit > 0 && units[unit].entry === undefined) unit--
-  return units[unit].entry
-}
-
 function pairMatches(
   chapters: Chapter[],
   units: TextUnit[],
@@ -60,7 +57,7 @@ function pairMatches(
       pairing[chapter] = {
         start,
         end: offsetAt(knots, chapters[chapter].endMs),
-        entry: entryOf(units, chapter === firstChapter ? firstUnit : unitAt(units, start)),
+        entry: units[chapter === firstChapter ? firstUnit : unitAt(units, start)].entry,
         basis: isTitled ? 'title' : byLength ? 'length' : 'order',
       }
     }
@@ -82,7 +79,7 @@ function spreadEvenly(
   return chapters.map(({ startMs, endMs }, chapter) => {
     if (starts.get(chapter) === null) return null
     const start = offsetAt(knots, startMs)
-    const entry = entryOf(units, unitAt(units, start))
+    const { entry } = units[unitAt(units, start)]
     return { start, end: offsetAt(knots, endMs), entry, basis: 'order' }
   })
 }
@@ -92,16 +89,18 @@ function spreadEvenly(
  * lengths together and in order, allowing for credits, unread text, and chapters that the
  * recording joins or splits. With no evidence it pairs by order.
  */
-export function pairChapters(
+export function* pairInSteps(
   chapters: Chapter[],
   outline: Outline,
   language: string | undefined,
   corrections: Corrections = { starts: new Map(), pins: [] },
-): Pairing {
-  const text = readTextUnits(outline)
+): Steps<Pairing> {
+  const text = yield* readTextUnits(outline)
   const { units } = text
   if (units.length === 0) return chapters.map(() => null)
-  const costs = priceSteps(chapters, text)
+  const titles = yield* mapInSteps(chapters, ({ title }) => readTitle(title))
+  const costs = priceSteps(chapters, titles, text)
+  yield
   const body = units.some(isRead) ? units.filter(isRead) : units
   const first = { atMs: chapters[0].startMs, offset: body[0].start }
   const last = { atMs: chapters[chapters.length - 1].endMs, offset: body[body.length - 1].end }
@@ -113,8 +112,8 @@ export function pairChapters(
     fixed.set(chapter, offset === null ? null : unitAt(units, offset))
   }
 
-  function pair(): Pairing {
-    const best = findBestPairing(text, costs, paces, fixed)
+  function* pair(): Steps<Pairing> {
+    const best = yield* findBestPairing(text, costs, paces, fixed)
     const countsDiffer = Math.abs(chapters.length - body.length) > body.length / 10
     const spreadCost =
       SPREAD_COST + SPREAD_COST_A_CHAPTER * chapters.length + JUMP_COST * fixed.size
@@ -125,7 +124,7 @@ export function pairChapters(
       : pairMatches(chapters, units, costs, best.matches, best.msPerChar !== undefined)
   }
 
-  let pairing = pair()
+  let pairing = yield* pair()
   // A pin outside its chapter's text shows that the pairing is off there, and likely around it.
   const fixedBefore = fixed.size
   for (const { atMs, offset } of corrections.pins) {
@@ -136,9 +135,12 @@ export function pairChapters(
     const readSoFar = (atMs - chapters[chapter].startMs) / paces.speaking
     fixed.set(chapter, unitAt(units, offset - readSoFar / 2))
   }
-  if (fixed.size > fixedBefore) pairing = pair()
+  if (fixed.size > fixedBefore) pairing = yield* pair()
 
   return pairing.map((paired, chapter) =>
     paired && corrections.starts.has(chapter) ? { ...paired, basis: 'user' } : paired,
   )
 }
+
+export const pairChapters = (...book: Parameters<typeof pairInSteps>) =>
+  runAtOnce(pairInSteps(...book))

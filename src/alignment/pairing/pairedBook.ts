@@ -4,10 +4,11 @@ import { Failure } from '@/lib/failure'
 import { createQueue } from '@/lib/queue'
 import { books, readContents } from '@/library/books'
 import type { Book, Chapter } from '@/library/model'
+import { runPaced } from '../steps'
 import { corrections, correctionsOf, type StoredCorrections } from './corrections'
 import { knotsOf, type Knot } from './knots'
 import { speakingPaceOf } from './paces'
-import { pairChapters, type Pairing } from './pairChapters'
+import { pairInSteps, type Pairing } from './pairChapters'
 import { readStoredOutline } from './storedOutline'
 
 export interface PairedBook {
@@ -30,7 +31,7 @@ async function pair(bookId: string, epubPath: string): Promise<PairedBook> {
     if (chapter >= 0) starts.set(chapter, offset)
   }
   const { pins } = corrected
-  const pairing = pairChapters(chapters, outline, language, { starts, pins })
+  const pairing = await runPaced(pairInSteps(chapters, outline, language, { starts, pins }))
   const knots = knotsOf(chapters, pairing, pins, speakingPaceOf(language))
   return { epubPath, chapters, outline, corrected, pairing, knots }
 }

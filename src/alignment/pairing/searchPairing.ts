@@ -1,4 +1,5 @@
 import { lastIndexWhere } from '@/lib/numbers'
+import type { Steps } from '../steps'
 import type { StepCosts } from './costs'
 import { runningTotals } from './statistics'
 import type { TextUnit } from './textUnits'
@@ -12,6 +13,9 @@ const MAX_PATHS = 16
 /** Every path may pass over this much unread text; only the best one looks further. */
 const NEAR_GAP_COST = 4.5
 const MAX_NEAR_GAP_UNITS = 12
+/** Shared among the chapters, or a search would cost chapters times units. No novel reaches it. */
+const MAX_FAR_STARTS = 200_000
+const MIN_FAR_GAP_UNITS = 40
 /** The most that a jump to a unit costs when its title, or the user, asks for it. */
 export const JUMP_COST = 8
 
@@ -36,27 +40,28 @@ interface Path {
   before?: Path
 }
 
+function offer(row: Map<number, Path>, before: Path, step: number, unit: number, match?: Match) {
+  const cost = before.cost + step
+  if (cost < (row.get(unit)?.cost ?? Infinity))
+    row.set(unit, { cost, nextUnit: unit, match, before })
+}
+
 /** The cheapest way through chapters and text together, in order: a beam search by chapter. */
-export function searchPairing(
+export function* searchPairing(
   units: TextUnit[],
   costs: StepCosts,
   supposition: Supposition,
   fixed: FixedStarts,
-): { cost: number; matches: Match[] } {
+): Steps<{ cost: number; matches: Match[] }> {
   const chapterCount = costs.durationsMs.length
   const elapsedMs = runningTotals(costs.durationsMs)
   const rows = elapsedMs.map(() => new Map<number, Path>())
   rows[0].set(0, { cost: 0, nextUnit: 0 })
-
-  function offer(row: Map<number, Path>, before: Path, step: number, unit: number, match?: Match) {
-    const cost = before.cost + step
-    if (cost < (row.get(unit)?.cost ?? Infinity)) {
-      row.set(unit, { cost, nextUnit: unit, match, before })
-    }
-  }
+  const fixedChapters = [...fixed.keys()]
+  const farGapUnits = Math.max(MIN_FAR_GAP_UNITS, MAX_FAR_STARTS / chapterCount)
 
   /** Where a chapter may start, once unread text is passed over. */
-  function startsOf(chapter: number, paths: Path[]): Path[] {
+  function startsOf(chapter: number, paths: Path[]): Iterable<Path> {
     const starts = new Map<number, Path>()
     const jump = (path: Path, unit: number) => {
       const cost = unit < path.nextUnit ? JUMP_COST : costs.unread(path.nextUnit, unit)
@@ -65,19 +70,22 @@ export function searchPairing(
     const fixedUnit = fixed.get(chapter)
     if (fixedUnit !== undefined) {
       if (fixedUnit !== null) for (const path of paths) jump(path, fixedUnit)
-      return [...starts.values()]
+      return starts.values()
     }
     for (const path of paths) {
-      const looksFar = path === paths[0] || path.nextUnit === 0
-      const end = looksFar ? Infinity : path.nextUnit + MAX_NEAR_GAP_UNITS
-      for (let unit = path.nextUnit; unit < Math.min(end, units.length); unit++) {
+      const isUnplaced = path.nextUnit === 0
+      const looksFar = path === paths[0] || isUnplaced
+      const gap = looksFar ? farGapUnits : MAX_NEAR_GAP_UNITS
+      const looksEverywhere = isUnplaced && chapter < OPENING_CHAPTERS
+      const end = looksEverywhere ? units.length : Math.min(path.nextUnit + gap, units.length)
+      for (let unit = path.nextUnit; unit < end; unit++) {
         const cost = costs.unread(path.nextUnit, unit)
         if (cost > (looksFar ? BEAM_COST : NEAR_GAP_COST)) break
         offer(starts, path, cost, unit)
       }
     }
     for (const unit of costs.evidence.namedBy(chapter)) jump(paths[0], unit)
-    return [...starts.values()]
+    return starts.values()
   }
 
   function extend(path: Path, firstChapter: number) {
@@ -87,7 +95,8 @@ export function searchPairing(
 
     function match(endChapter: number, endUnit: number, cutCost: number) {
       if (endUnit <= firstUnit || endUnit > units.length || endChapter > chapterCount) return
-      for (const chapter of fixed.keys()) if (chapter > firstChapter && chapter < endChapter) return
+      const joinsChapters = endChapter > firstChapter + 1
+      if (joinsChapters && fixedChapters.some((at) => at > firstChapter && at < endChapter)) return
       const spokenMs = elapsedMs[endChapter] - elapsedMs[firstChapter]
       const fit =
         'msPerChar' in supposition
@@ -131,6 +140,7 @@ export function searchPairing(
     const paths = all.slice(0, width).filter((path) => path.cost <= all[0].cost + BEAM_COST)
     rows[chapter].clear()
     for (const path of startsOf(chapter, paths)) extend(path, chapter)
+    yield
     if (typeof fixed.get(chapter) === 'number') continue
     const cost = fixed.has(chapter) ? 0 : costs.noText(chapter)
     for (const path of paths) offer(rows[chapter + 1], path, cost, path.nextUnit)

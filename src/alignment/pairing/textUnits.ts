@@ -1,4 +1,5 @@
 import type { Outline } from '@/epub/outline'
+import { mapInSteps, type Steps } from '../steps'
 import { readTitle, type Title } from './readTitle'
 import { quantile } from './statistics'
 
@@ -12,7 +13,7 @@ export type Role = 'body' | 'optional' | 'matter' | 'heading' | 'untitled'
 export interface TextUnit {
   start: number
   end: number
-  /** Its index in the contents. */
+  /** Its index in the contents; for an unlisted file, that of the entry before it. */
   entry?: number
   title: Title
   depth: number
@@ -43,8 +44,8 @@ export const lengthOf = (unit: TextUnit) => unit.end - unit.start
 export const isRead = (unit: TextUnit) => unit.role === 'body' || unit.role === 'untitled'
 const isNumbered = ({ title }: TextUnit) => !!title.number && title.number.label !== 'division'
 
-function cutIntoUnits(outline: Outline): TextUnit[] {
-  const listed = outline.entries.map(({ title, depth, offset }, entry): TextUnit => {
+function* cutIntoUnits(outline: Outline): Steps<TextUnit[]> {
+  const listed = yield* mapInSteps(outline.entries, ({ title, depth, offset }, entry): TextUnit => {
     const read = readTitle(title)
     const role = MATTER.test(read.plain)
       ? 'matter'
@@ -68,7 +69,10 @@ function cutIntoUnits(outline: Outline): TextUnit[] {
       return { start, end: start, title: noTitle, depth: linear ? Infinity : 0, role }
     })
   const units = [...listed, ...unlisted].sort((a, b) => a.start - b.start)
-  units.forEach((unit, index) => (unit.end = units[index + 1]?.start ?? outline.length))
+  units.forEach((unit, index) => {
+    unit.end = units[index + 1]?.start ?? outline.length
+    unit.entry ??= units[index - 1]?.entry
+  })
   return units
 }
 
@@ -92,8 +96,8 @@ function settleRoles(units: TextUnit[], typicalLength: number) {
   }
 }
 
-export function readTextUnits(outline: Outline): TextUnits {
-  const units = cutIntoUnits(outline)
+export function* readTextUnits(outline: Outline): Steps<TextUnits> {
+  const units = yield* cutIntoUnits(outline)
   const typicalLength = Math.max(1, quantile(units.filter(isRead).map(lengthOf), 0.6) ?? 1)
   settleRoles(units, typicalLength)
   let division: number | undefined
