@@ -2,6 +2,7 @@ import * as v from 'valibot'
 import { checkPages } from '@/epub/checkPages'
 import { openEpub } from '@/epub/openEpub'
 import { narrationFiles } from '@/epub/overlays'
+import { buffered } from '@/importing/audio/binary'
 import { withSink, type ByteSource } from '@/lib/bytes'
 import { asFailure, Failure, unattendedFailures } from '@/lib/failure'
 import { createQueue } from '@/lib/queue'
@@ -52,7 +53,7 @@ const change = (bookId: string, work: () => Promise<void>) =>
  * anything, so a failure or a kill leaves the old EPUB or the new one. The caller closes `source`.
  */
 export async function attachEpub(bookId: string, source: ByteSource): Promise<void> {
-  const epub = await openEpub(source)
+  const epub = await openEpub(buffered(source))
   await checkPages(epub)
   const audio = (await narrationFiles(epub)).map(({ path, size }) => ({ href: path, size }))
   await change(bookId, async () => {

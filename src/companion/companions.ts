@@ -1,5 +1,6 @@
 import * as v from 'valibot'
 import { openEpub, type Epub } from '@/epub/openEpub'
+import { buffered } from '@/importing/audio/binary'
 import { withSource } from '@/lib/bytes'
 import { Failure } from '@/lib/failure'
 import { files } from '@/platform/files'
@@ -30,7 +31,7 @@ async function openStored(path: string) {
   const size = await withSource(files.open(path), async (file) => file.size)
   const read = (offset: number, length: number) =>
     withSource(files.open(path), (file) => file.read(offset, length))
-  return openEpub({ size, read, close() {} })
+  return openEpub(buffered({ size, read, close() {} }))
 }
 
 let lastOpened: { path: string; epub: Epub } | undefined

@@ -1,5 +1,5 @@
 import * as v from 'valibot'
-import { compareCfi } from '@/epub/cfi'
+import { inReadingOrder } from '@/epub/cfi'
 import { folderOf } from '@/library/model'
 import { files } from '@/platform/files'
 import { newId } from '@/platform/ids'
@@ -61,7 +61,7 @@ export async function writePages(bookId: string, markers: Marker[]): Promise<Pag
   const pages: Page[] = []
   for (let from = 0; from < markers.length; from += MARKERS_A_PAGE) {
     const part = markers.slice(from, from + MARKERS_A_PAGE)
-    const cfis = part.map((marker) => marker.cfi).sort(compareCfi)
+    const cfis = inReadingOrder(part.map((marker) => marker.cfi))
     const name = `${newId()}.json`
     await writeJsonFile(pathOf(bookId, name), part)
     pages.push({

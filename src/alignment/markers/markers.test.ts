@@ -92,7 +92,7 @@ describe('the store', () => {
 describe('markers made elsewhere', () => {
   const sections = ['<p id="a">One fish. Two fish.</p><p>Red <b>fish</b>.</p>']
   const fit = async (text: string) =>
-    fitMarkers(await openBuilt({ sections }), readMarkerList(text), 10_000, 0.9)
+    fitMarkers(await openBuilt({ sections }), await readMarkerList(text), 10_000, 0.9)
   const good = [
     { cfi: 'epubcfi(/6/2[s0]!/4/2[a]/1:0)', startMs: 0, endMs: 1200, words: null },
     { cfi: 'epubcfi(/6/2!/4/2,/1:10,/1:19)', startMs: 1000, endMs: 2000, text: 'two fish' },

@@ -1,5 +1,6 @@
 import * as v from 'valibot'
 import { Failure } from '@/lib/failure'
+import { mapInSteps, runPaced } from '../steps'
 import { MarkerSchema, MAX_MARKERS, type Marker } from './model'
 
 const FIELD_RULES: Record<string, string> = {
@@ -20,9 +21,11 @@ function readMarker(item: unknown, index: number): Marker {
   const name = `Marker ${index + 1}`
   if (!isRecord(item)) throw notMarkers(`${name} must have cfi, startMs and endMs`)
   // Many tools write null for a field that they leave out.
-  const { text, sure, words } = item
+  const { cfi, startMs, endMs, text, sure, words } = item
   const given = {
-    ...item,
+    cfi,
+    startMs,
+    endMs,
     text: text ?? undefined,
     sure: sure ?? undefined,
     words: words ?? undefined,
@@ -37,7 +40,7 @@ function readMarker(item: unknown, index: number): Marker {
 }
 
 /** The markers in JSON text of the form `{markers: [...]}`, or in a bare list. */
-export function readMarkerList(text: string): Marker[] {
+export async function readMarkerList(text: string): Promise<Marker[]> {
   if (!text.trim()) throw notMarkers('It is empty')
   const json = v.safeParse(v.pipe(v.string(), v.parseJson()), text)
   if (!json.success)
@@ -45,5 +48,5 @@ export function readMarkerList(text: string): Marker[] {
   const list = isRecord(json.output) ? json.output.markers : json.output
   if (!Array.isArray(list)) throw notMarkers('It has no list called "markers"')
   if (list.length > MAX_MARKERS) throw new Failure('This is over the limit of 500,000 markers')
-  return list.map(readMarker)
+  return runPaced(mapInSteps(list, readMarker))
 }

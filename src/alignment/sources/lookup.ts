@@ -19,7 +19,7 @@ export function lookupAddressOf({ bookId, identifier }: Companion): string | und
 
 async function fetchMarkers(companion: Companion, address: string) {
   try {
-    const markers = readMarkerList(await requestText(address, { deadlineMs: DEADLINE_MS }))
+    const markers = await readMarkerList(await requestText(address, { deadlineMs: DEADLINE_MS }))
     return markers.length > 0 ? await checkAgainst(companion, markers) : NONE_NOTE
   } catch (error) {
     if (error instanceof RequestFailure && error.problem !== 'tooLarge') return NONE_NOTE

@@ -14,6 +14,6 @@ export async function importMarkerFile(bookId: string, file: PickedFile) {
   if (!companion) throw new Failure('Attach an EPUB first')
   if (file.size > MAX_FILE_BYTES) throw new Failure('This file is over the limit of 256 MiB')
   const bytes = await withSource(file.open(), (source) => source.read(0, source.size))
-  const { fitting, note } = await checkAgainst(companion, readMarkerList(decodeText(bytes)))
+  const { fitting, note } = await checkAgainst(companion, await readMarkerList(decodeText(bytes)))
   await adopt(companion, 'file', fitting, note)
 }

@@ -2,6 +2,7 @@ import { compareCfi, spineIndexOf } from '@/epub/cfi'
 import type { Epub } from '@/epub/openEpub'
 import { readOverlayClips, type OverlayClip } from '@/epub/overlays'
 import { readSentences, type Sentence } from '@/epub/sentences'
+import { groupBy } from '@/importing/draft'
 import { lastIndexWhere } from '@/lib/numbers'
 import { fold } from '@/lib/text'
 import { settleTimes } from '../markers/fitMarkers'
@@ -28,18 +29,24 @@ function matchAudio(clips: OverlayClip[], sizes: Map<string, number>, audio: Boo
   for (const { audioHref, beginMs, endMs = beginMs } of clips) {
     lastMs.set(audioHref, Math.max(lastMs.get(audioHref) ?? 0, endMs))
   }
+  const bySize = groupBy(audio, (file) => file.size)
+  const byName = groupBy(audio, (file) => nameOf(file.name))
   const free = new Set(audio)
+  const isFree = (file: BookAudio) => free.has(file)
   const matched = new Map<string, BookAudio>()
   for (const [href, spokenMs] of lastMs) {
     const size = sizes.get(href)
     const tailOf = (file: BookAudio) => file.endMs - file.startMs - spokenMs
-    const sameSize = [...free].filter((file) => size !== undefined && file.size === size)
-    const isNamed = (file: BookAudio) => nameOf(file.name) === nameOf(href)
+    const named = byName.get(nameOf(href))?.filter(isFree) ?? []
+    const sameSize =
+      size === undefined
+        ? undefined
+        : (named.find((file) => file.size === size) ?? bySize.get(size)?.find(isFree))
     const isRetagged = (file: BookAudio) =>
       tailOf(file) >= -OVERRUN_MS &&
       tailOf(file) <= MAX_TAIL_MS &&
       (!size || !file.size || Math.abs(file.size - size) <= RETAGGING_BYTES)
-    const file = sameSize.find(isNamed) ?? sameSize[0] ?? [...free].filter(isRetagged).find(isNamed)
+    const file = sameSize ?? named.find(isRetagged)
     if (!file) continue
     free.delete(file)
     matched.set(href, file)
@@ -85,7 +92,7 @@ export async function overlayMarkers(epub: Epub, sizes: Map<string, number>, aud
   const spoken = markers.filter(({ startMs, endMs }) => startMs < endMs)
   return joinWords(
     epub,
-    settleTimes(
+    await settleTimes(
       spoken.sort((a, b) => a.startMs - b.startMs),
       Infinity,
     ),
