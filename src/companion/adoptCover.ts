@@ -1,7 +1,7 @@
 import type { Epub } from '@/epub/openEpub'
 import { imageTypeOf } from '@/importing/imageType'
 import { MAX_COVER_BYTES } from '@/importing/limits'
-import { saveCover } from '@/importing/saveCover'
+import { removeUnlessCover, saveCover } from '@/importing/saveCover'
 import { books } from '@/library/books'
 import { folderOf } from '@/library/model'
 import { files } from '@/platform/files'
@@ -14,14 +14,16 @@ export async function adoptCover(bookId: string, epub: Epub) {
   if (!imageTypeOf(bytes)) return
   const coverPath = await saveCover(bookId, bytes)
   const book = books.get(bookId)
-  if (book && !book.coverPath) await books.save({ ...book, coverPath })
-  else await files.remove(coverPath)
+  try {
+    if (book && !book.coverPath) await books.save({ ...book, coverPath })
+  } finally {
+    await removeUnlessCover(bookId, coverPath)
+  }
 }
 
 /** After a kill between saving a cover and saving the book that names it. */
 export async function removeStrayCovers(bookId: string) {
   for (const name of await files.list(folderOf(bookId))) {
-    const path = `${folderOf(bookId)}/${name}`
-    if (name.startsWith('cover-') && path !== books.get(bookId)?.coverPath) await files.remove(path)
+    if (name.startsWith('cover-')) await removeUnlessCover(bookId, `${folderOf(bookId)}/${name}`)
   }
 }

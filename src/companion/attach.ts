@@ -7,7 +7,7 @@ import { withSink, type ByteSource } from '@/lib/bytes'
 import { asFailure, Failure, unattendedFailures } from '@/lib/failure'
 import { createQueue } from '@/lib/queue'
 import { createSignal } from '@/lib/store'
-import { books } from '@/library/books'
+import { books, wasRemoved } from '@/library/books'
 import { folderOf } from '@/library/model'
 import { files } from '@/platform/files'
 import { newId } from '@/platform/ids'
@@ -16,6 +16,8 @@ import { adoptCover, removeStrayCovers } from './adoptCover'
 import { companions } from './companions'
 
 export const epubAttached = createSignal<{ bookId: string }>()
+/** Once its record and its file have both gone. */
+export const epubRemoved = createSignal<{ bookId: string }>()
 
 /** Written before a book's EPUB changes, so that the next start can clear up after a kill. */
 const changes = database.collection({
@@ -26,13 +28,18 @@ const changes = database.collection({
 
 const epubFolderOf = (bookId: string) => `${folderOf(bookId)}/epub`
 
+export const hasEpubFile = async (bookId: string) =>
+  (await files.list(epubFolderOf(bookId))).length > 0
+
 async function removeUnusedCopies(bookId: string) {
   const folder = epubFolderOf(bookId)
   for (const name of await files.list(folder)) {
     const path = `${folder}/${name}`
     if (path !== companions.get(bookId)?.epubPath) await files.remove(path)
   }
-  await changes.remove(bookId)
+  if (!companions.get(bookId)) epubRemoved.emit({ bookId })
+  // The change has been made. If this fails, the next start does it.
+  await Promise.allSettled([changes.remove(bookId)])
 }
 
 const inTurn = createQueue()
@@ -67,7 +74,7 @@ export async function attachEpub(bookId: string, source: ByteSource): Promise<vo
       narration: audio.length > 0 ? audio : undefined,
       alignmentStatus: 'none',
     })
-    if (!books.get(bookId)) {
+    if (wasRemoved(bookId)) {
       await files.remove(folderOf(bookId))
       throw new Failure('This book was deleted')
     }

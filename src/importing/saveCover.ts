@@ -1,3 +1,4 @@
+import { books } from '@/library/books'
 import { folderOf } from '@/library/model'
 import { files } from '@/platform/files'
 import { newId } from '@/platform/ids'
@@ -12,4 +13,8 @@ export async function saveCover(bookId: string, bytes: Uint8Array): Promise<stri
   const path = `${folderOf(bookId)}/cover-${newId()}.${type}`
   await files.write(path, bytes)
   return path
+}
+
+export async function removeUnlessCover(bookId: string, path: string | undefined) {
+  if (path && path !== books.get(bookId)?.coverPath) await files.remove(path)
 }

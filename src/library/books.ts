@@ -44,7 +44,8 @@ export async function addBook(fill: (bookId: string) => Promise<NewBook>): Promi
     await erase(id)
     throw error
   }
-  await unfinished.remove(`book:${id}`)
+  // The book exists now. If this fails, the next start does it.
+  await Promise.allSettled([unfinished.remove(`book:${id}`)])
   return book
 }
 
@@ -54,6 +55,9 @@ export async function removeBook(bookId: string) {
   await Promise.allSettled([unfinished.save({ bookId, step: 'removing' })])
   await erase(bookId)
 }
+
+/** Since this start. A book that is merely not listed may have a damaged record, and keeps its files. */
+export const wasRemoved = database.wasRemoved
 
 /** Clears up after an import or a removal that was cut off. */
 export async function finishInterrupted() {

@@ -1,5 +1,4 @@
-import { saveCover } from '@/importing/saveCover'
-import { files } from '@/platform/files'
+import { removeUnlessCover, saveCover } from '@/importing/saveCover'
 import { books } from './books'
 
 export interface BookEdit {
@@ -14,6 +13,9 @@ export async function editBook(bookId: string, { title, author, cover }: BookEdi
   const book = books.get(bookId)
   if (!book) return
   const coverPath = cover === undefined ? book.coverPath : newPath
-  await books.save({ ...book, title: title.trim(), author: author.trim(), coverPath })
-  if (book.coverPath && book.coverPath !== coverPath) await files.remove(book.coverPath)
+  try {
+    await books.save({ ...book, title: title.trim(), author: author.trim(), coverPath })
+  } finally {
+    for (const path of [book.coverPath, newPath]) await removeUnlessCover(bookId, path)
+  }
 }

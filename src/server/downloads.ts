@@ -4,7 +4,7 @@ import { withSink } from '@/lib/bytes'
 import { asFailure, Failure } from '@/lib/failure'
 import { formatBytes } from '@/lib/format'
 import { createStore } from '@/lib/store'
-import { books, readContents } from '@/library/books'
+import { books, readContents, wasRemoved } from '@/library/books'
 import { folderOf, isStreamed, type Book } from '@/library/model'
 import { storageFull } from '@/platform/fileFailures'
 import { files } from '@/platform/files'
@@ -29,8 +29,8 @@ const unfinished = database.collection({
 
 async function clearUp(bookId: string) {
   const book = books.get(bookId)
-  if (!book) await files.remove(folderOf(bookId))
-  else if (isStreamed(book)) await files.remove(audioFolderOf(bookId))
+  if (wasRemoved(bookId)) await files.remove(folderOf(bookId))
+  else if (book && isStreamed(book)) await files.remove(audioFolderOf(bookId))
   await unfinished.remove(bookId)
 }
 

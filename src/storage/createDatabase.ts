@@ -68,6 +68,8 @@ export function createDatabase(keyValue: KeyValueStore) {
       return { get, update, subscribe: changed.subscribe }
     },
 
+    wasRemoved: (owner: string) => removedOwners.has(owner),
+
     /** Removes a book's records from every collection, and drops any that come late. */
     async removeOwnedBy(owner: string) {
       removedOwners.add(owner)

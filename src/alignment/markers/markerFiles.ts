@@ -1,30 +1,36 @@
 import * as v from 'valibot'
-import { inReadingOrder } from '@/epub/cfi'
+import { inReadingOrder, isCfi } from '@/epub/cfi'
 import { folderOf } from '@/library/model'
 import { files } from '@/platform/files'
 import { newId } from '@/platform/ids'
 import { readJsonFile, writeJsonFile } from '@/storage/jsonFile'
 import { MarkerSchema, type Marker } from './model'
+import { withoutSpan } from './spans'
 
 /** About ten minutes of speech: small enough to read between two frames. */
 const MARKERS_A_PAGE = 128
 const CACHED_PAGES = 6
 const INDEX_NAME = 'index.json'
 
+const CfiSchema = v.pipe(v.string(), v.check(isCfi))
+const MarkersSchema = v.array(v.object({ ...MarkerSchema.entries, cfi: CfiSchema }))
+
 const PageSchema = v.object({
   name: v.string(),
   firstStartMs: v.number(),
   lastStartMs: v.number(),
   /** Its earliest and latest markers in reading order. */
-  firstCfi: v.string(),
-  lastCfi: v.string(),
+  firstCfi: CfiSchema,
+  lastCfi: CfiSchema,
 })
 export type Page = v.InferOutput<typeof PageSchema>
+
+export const SourceSchema = v.picklist(['overlays', 'file', 'public', 'local'])
 
 const IndexSchema = v.object({
   /** The attachment whose text the CFIs point into. */
   epubPath: v.string(),
-  source: v.picklist(['overlays', 'file', 'public', 'local']),
+  source: SourceSchema,
   /** The audio that has been aligned, in order. Inside it, no marker means no text. */
   covered: v.array(v.object({ startMs: v.number(), endMs: v.number() })),
   /** In time order. */
@@ -48,8 +54,7 @@ export async function readIndex(bookId: string): Promise<MarkerIndex | undefined
 }
 
 export async function readPage(bookId: string, { name }: Page): Promise<Marker[]> {
-  const markers =
-    recentPages.get(name) ?? (await readJsonFile(pathOf(bookId, name), v.array(MarkerSchema)))
+  const markers = recentPages.get(name) ?? (await readJsonFile(pathOf(bookId, name), MarkersSchema))
   recentPages.delete(name)
   recentPages.set(name, markers)
   if (recentPages.size > CACHED_PAGES) recentPages.delete([...recentPages.keys()][0])
@@ -79,6 +84,10 @@ export async function writePages(bookId: string, markers: Marker[]): Promise<Pag
 export async function writeIndex(bookId: string, index: MarkerIndex) {
   await writeJsonFile(pathOf(bookId, INDEX_NAME), index)
   recentIndex = { bookId, index }
+  await removeUnlistedPages(bookId, index)
+}
+
+export async function removeUnlistedPages(bookId: string, index: MarkerIndex) {
   const listed = new Set([INDEX_NAME, ...index.pages.map((page) => page.name)])
   for (const name of await files.list(markerFolderOf(bookId))) {
     if (!listed.has(name)) await files.remove(pathOf(bookId, name))
@@ -89,4 +98,20 @@ export async function removeMarkerFiles(bookId: string) {
   await files.remove(pathOf(bookId, INDEX_NAME))
   recentIndex = undefined
   await files.remove(markerFolderOf(bookId))
+}
+
+export const isMarkerFile = (bookId: string, path: string) => path.startsWith(pathOf(bookId, ''))
+
+/** A damaged page costs its own stretch of the audio, and a damaged index costs every marker. */
+export async function dropDamaged(bookId: string, path: string) {
+  const index = path === pathOf(bookId, INDEX_NAME) ? undefined : await readIndex(bookId)
+  const at = index?.pages.findIndex(({ name }) => pathOf(bookId, name) === path) ?? -1
+  if (!index || at < 0) return removeMarkerFiles(bookId)
+  const { pages, covered } = index
+  const lost = { startMs: pages[at].firstStartMs, endMs: pages[at + 1]?.firstStartMs ?? Infinity }
+  await writeIndex(bookId, {
+    ...index,
+    covered: withoutSpan(covered, lost),
+    pages: pages.filter((page) => page !== pages[at]),
+  })
 }

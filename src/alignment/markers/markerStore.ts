@@ -1,13 +1,17 @@
 import { companions } from '@/companion/companions'
 import { createSignal } from '@/lib/store'
 import { createQueue } from '@/lib/queue'
-import { books } from '@/library/books'
+import { wasRemoved } from '@/library/books'
 import { folderOf } from '@/library/model'
 import { files } from '@/platform/files'
+import { DamagedFile } from '@/storage/jsonFile'
 import {
+  dropDamaged,
+  isMarkerFile,
   readIndex,
   readPage,
   removeMarkerFiles,
+  removeUnlistedPages,
   writeIndex,
   writePages,
   type MarkerIndex,
@@ -20,8 +24,26 @@ import { joinSpans, surroundingsOf, WHOLE_BOOK } from './spans'
 /** Gives the book's id. */
 export const markersChanged = createSignal<string>()
 
+/** Gives the book's id, when some of its stored markers could not be read and are dropped. */
+export const markersDamaged = createSignal<string>()
+
 // A write removes the pages that it replaces, so no read may be halfway through them.
-const inTurn = createQueue()
+const enqueue = createQueue()
+
+/** Work that meets a damaged file starts again without it. */
+const inTurn = <T>(bookId: string, work: () => Promise<T>) =>
+  enqueue(async () => {
+    for (;;) {
+      try {
+        return await work()
+      } catch (error) {
+        if (!(error instanceof DamagedFile && isMarkerFile(bookId, error.path))) throw error
+        markersDamaged.emit(bookId)
+        await dropDamaged(bookId, error.path)
+        markersChanged.emit(bookId)
+      }
+    }
+  })
 
 export interface StoredMarkers extends MarkerIndex {
   read(page: Page): Promise<Marker[]>
@@ -34,7 +56,7 @@ async function isAttached(bookId: string, epubPath: string) {
 
 /** Runs `work` on the markers of the attached EPUB. Those of an earlier one count as none. */
 export function withMarkers<T>(bookId: string, work: (stored: StoredMarkers) => Promise<T> | T) {
-  return inTurn(async (): Promise<T | undefined> => {
+  return inTurn(bookId, async (): Promise<T | undefined> => {
     const index = await readIndex(bookId)
     if (!index || !(await isAttached(bookId, index.epubPath))) return undefined
     return work({ ...index, read: (page) => readPage(bookId, page) })
@@ -46,7 +68,7 @@ export const hasMarkers = async (bookId: string) =>
 
 /** Every marker in the book's folder, whichever EPUB it was made for. */
 export const readEveryMarker = (bookId: string) =>
-  inTurn(async () => {
+  inTurn(bookId, async () => {
     const index = await readIndex(bookId)
     const markers: Marker[] = []
     for (const page of index?.pages ?? []) markers.push(...(await readPage(bookId, page)))
@@ -59,10 +81,10 @@ function change(
   epubPath: string,
   build: () => Promise<Omit<MarkerIndex, 'epubPath'>>,
 ) {
-  return inTurn(async () => {
+  return inTurn(bookId, async () => {
     if (!(await isAttached(bookId, epubPath))) return
     await writeIndex(bookId, { ...(await build()), epubPath })
-    if (!books.get(bookId)) await files.remove(folderOf(bookId))
+    if (wasRemoved(bookId)) await files.remove(folderOf(bookId))
     markersChanged.emit(bookId)
   })
 }
@@ -111,9 +133,16 @@ export const replaceMarkersBetween = (
     }
   })
 
+/** Removes the pages that a failed or killed write left behind. */
+export const removeStrayMarkers = (bookId: string) =>
+  inTurn(bookId, async () => {
+    const index = await readIndex(bookId)
+    await (index ? removeUnlistedPages(bookId, index) : removeMarkerFiles(bookId))
+  })
+
 /** Removes the markers of an EPUB that is no longer attached. */
 export const removeOutdatedMarkers = (bookId: string) =>
-  inTurn(async () => {
+  inTurn(bookId, async () => {
     const index = await readIndex(bookId)
-    if (index && !(await isAttached(bookId, index.epubPath))) await removeMarkerFiles(bookId)
+    if (!index || !(await isAttached(bookId, index.epubPath))) await removeMarkerFiles(bookId)
   })

@@ -22,6 +22,14 @@ export function joinSpans(spans: TimeSpan[]): TimeSpan[] {
   return joined
 }
 
+export const withoutSpan = (spans: TimeSpan[], gap: TimeSpan): TimeSpan[] =>
+  spans
+    .flatMap(({ startMs, endMs }) => [
+      { startMs, endMs: Math.min(endMs, gap.startMs) },
+      { startMs: Math.max(startMs, gap.endMs), endMs },
+    ])
+    .filter(({ startMs, endMs }) => startMs < endMs)
+
 /** The audio that a set of markers speaks for: it may be for a few chapters only. */
 export const surroundingsOf = (markers: TimeSpan[]) =>
   joinSpans(

@@ -1,6 +1,7 @@
 import * as v from 'valibot'
 import { withEpub } from '@/companion/companions'
 import { readOutline } from '@/epub/outline'
+import { asFailure, unattendedFailures } from '@/lib/failure'
 import { books } from '@/library/books'
 import { folderOf } from '@/library/model'
 import { files } from '@/platform/files'
@@ -34,6 +35,8 @@ export async function readStoredOutline(bookId: string, epubPath: string) {
     language: epub.language,
     outline: await readOutline(epub),
   }))
-  if (books.get(bookId)) await writeJsonFile(path, measured)
+  if (!books.get(bookId)) return measured
+  // It can be measured again, so a full disk does not stop read-along.
+  await writeJsonFile(path, measured).catch((error) => unattendedFailures.emit(asFailure(error)))
   return measured
 }

@@ -36,7 +36,13 @@ export async function lookUpMarkers(companion: Companion): Promise<boolean> {
   const found = await fetchMarkers(companion, address)
   // Markers from another source may have come in the meantime.
   if (stillAttached(companion)?.alignmentStatus !== 'pending') return true
-  if (typeof found !== 'string') await adopt(companion, 'public', found.fitting, found.note)
-  else await setStatus(companion, { alignmentStatus: 'failed', alignmentNote: found })
+  const fail = (alignmentNote: string) =>
+    setStatus(companion, { alignmentStatus: 'failed', alignmentNote })
+  if (typeof found === 'string') await fail(found)
+  else {
+    await adopt(companion, 'public', found.fitting, found.note).catch((error) =>
+      fail(`The public markers could not be stored: ${asFailure(error).message}`),
+    )
+  }
   return true
 }

@@ -1,12 +1,13 @@
 import * as v from 'valibot'
-import { epubAttached } from '@/companion/attach'
+import { epubAttached, epubRemoved, hasEpubFile } from '@/companion/attach'
 import { companions, type Companion } from '@/companion/companions'
 import { inBackground } from '@/lib/failure'
 import type { Unsubscribe } from '@/lib/store'
 import { database } from '@/storage/database'
-import { removeOutdatedMarkers } from '../markers/markerStore'
+import { markersDamaged, removeOutdatedMarkers } from '../markers/markerStore'
 import { readPairedBook } from '../pairing/pairedBook'
-import { stillAttached } from './adopt'
+import { settleAdoptions, stillAttached } from './adopt'
+import { reportDamage } from './reportDamage'
 import { searchSources } from './searchSources'
 
 const PROBLEM = 'Could not prepare read-along'
@@ -33,14 +34,17 @@ async function search(companion: Companion) {
 }
 
 async function forgetRemoved() {
+  await Promise.all([companions.load(), searched.load()])
   for (const { bookId } of searched.all().filter(({ bookId }) => !companions.get(bookId))) {
+    // An EPUB whose record is damaged is still there, and its markers wait for it.
+    if (await hasEpubFile(bookId)) continue
     await removeOutdatedMarkers(bookId)
     await searched.remove(bookId)
   }
 }
 
 async function resume() {
-  await Promise.all([companions.load(), searched.load()])
+  await Promise.all([settleAdoptions(), forgetRemoved()])
   const cutOff = companions.all().filter(({ bookId, epubPath, alignmentStatus }) => {
     const isSearched = searched.get(bookId)?.epubPath === epubPath
     return alignmentStatus === 'pending' || (alignmentStatus === 'none' && !isSearched)
@@ -55,7 +59,8 @@ export function startReadAlong(): Unsubscribe {
       const companion = companions.get(bookId)
       if (companion) inBackground(search(companion), PROBLEM)
     }),
-    companions.subscribe(() => companions.isLoaded() && inBackground(forgetRemoved(), PROBLEM)),
+    epubRemoved.subscribe(() => inBackground(forgetRemoved(), PROBLEM)),
+    markersDamaged.subscribe((bookId) => inBackground(reportDamage(bookId), PROBLEM)),
   ]
   inBackground(resume(), PROBLEM)
   return () => stops.forEach((stop) => stop())
