@@ -67,9 +67,15 @@ export async function openArchive(source: ByteSource) {
     return byLooseKey.get(looseKey(path))
   }
 
+  function missing(href: string) {
+    const hasOddNames = entries.some(({ name }) => name.includes('\ufffd'))
+    const hint = hasOddNames ? ' It was zipped with file names that are not in UTF-8.' : ''
+    return damagedEpub(`${href} is missing from it.${hint}`)
+  }
+
   function entryOf(href: string) {
     const entry = find(href)
-    if (!entry) throw damagedEpub(`${href} is missing from it.`)
+    if (!entry) throw missing(href)
     return entry
   }
 
@@ -99,5 +105,5 @@ export async function openArchive(source: ByteSource) {
     return decodeText(await readBytes(href))
   }
 
-  return { entries, find, locate, resolve, open, readBytes, readText }
+  return { entries, find, missing, locate, resolve, open, readBytes, readText }
 }

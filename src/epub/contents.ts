@@ -76,7 +76,10 @@ const navPoints = (parent: MarkupElement | undefined): WrittenEntry[] =>
 const readNcx = (text: string) => navPoints(findAll(parseXml(text), 'navMap')[0])
 
 /** The navigation document's entries, or else the NCX's. Those that lead nowhere are left out. */
-export async function readContents(archive: Archive, book: Package): Promise<ContentsEntry[]> {
+export async function readContents(
+  archive: Archive,
+  book: Package,
+): Promise<{ href: string; entries: ContentsEntry[] } | undefined> {
   const { manifest, spine, spineElement } = book
   const spineIndexes = new Map(spine.map(({ href }, index) => [href, index] as const).reverse())
 
@@ -108,9 +111,9 @@ export async function readContents(archive: Archive, book: Package): Promise<Con
   for (const [item, read] of [[nav, readNav] as const, [ncx, readNcx] as const]) {
     if (!item || !archive.find(item.href)) continue
     const entries = place(item.href, read(await archive.readText(item.href)))
-    if (entries.length > 0) return entries
+    if (entries.length > 0) return { href: item.href, entries }
   }
-  return []
+  return undefined
 }
 
 /** Every entry in the order of the list, with its depth from 0. */

@@ -109,6 +109,32 @@ test.each([
   expect((await readSectionText(await openBuilt({ sections: [{ document }] }), 0)).text).toBe(text)
 })
 
+test.each([OPF, 'EPUB/nav.xhtml', 'EPUB/un été.xhtml'])(
+  '%s in an undeclared legacy encoding is refused by name, yet a stored copy still opens',
+  async (name) => {
+    const entries = epubEntries(BOOK)
+    const text = strFromU8(entries[name]).replace(/[“”]/g, '')
+    const epub = await open({ ...entries, [name]: Buffer.from(text, 'latin1') })
+    await expect(checkPages(epub)).rejects.toMatchObject({
+      detail: expect.stringContaining(`${name} is not in UTF-8`),
+    })
+    expect((await readSectionText(epub, 0)).text).toContain(' vu')
+  },
+)
+
+test('a replacement character that the book itself has is no fault', async () => {
+  const epub = await openBuilt({ sections: ['<p>\ufffd</p>'] })
+  await expect(checkPages(epub)).resolves.toBeUndefined()
+})
+
+test('a page that is lost to a legacy file name is refused with that cause', async () => {
+  const zip = Buffer.from(zipEpub(rename((name) => name.replace('été', '_t_'))))
+  const bytes = Buffer.from(zip.toString('latin1').replaceAll('un _t_', 'un \x82t\x82'), 'latin1')
+  await expect(openEpub(bytesSource(bytes))).rejects.toMatchObject({
+    detail: expect.stringContaining('file names that are not in UTF-8'),
+  })
+})
+
 test('an empty navigation document gives way to the NCX', async () => {
   const ncx = epubEntries({ ...BOOK, version: 2 })['EPUB/toc.ncx']
   const epub = await openBuilt({ ...BOOK, contents: [], resources: { 'toc.ncx': ncx } })

@@ -18,6 +18,8 @@ export type { ContentsEntry, SpineItem }
 export interface Epub extends Metadata {
   spine: SpineItem[]
   contents: ContentsEntry[]
+  /** The hrefs of the files that the metadata and the contents were read from. */
+  listings: string[]
   /** A link as written in the file `fromHref`. Undefined when it leads to no file of the book. */
   resolve(fromHref: string, link: string): Link | undefined
   /** The same, also for a file that is missing, as audio is from a stored copy. */
@@ -72,7 +74,8 @@ export async function openEpub(source: ByteSource): Promise<Epub> {
   return {
     ...metadata,
     spine,
-    contents: listed.length > 0 ? listed : await contentsFromHeadings(spine, readSection),
+    contents: listed?.entries ?? (await contentsFromHeadings(spine, readSection)),
+    listings: listed ? [book.href, listed.href] : [book.href],
     resolve: archive.resolve,
     locate: archive.locate,
     mediaTypeOf,

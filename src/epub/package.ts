@@ -1,5 +1,6 @@
 import { CONTAINER_PATH, type Archive } from './archive'
 import { damagedEpub, notAnEpub } from './failures'
+import { checkEntryCount } from './limits'
 import { childrenNamed, findAll, hasToken, isElement, lineOf, type MarkupElement } from './markup'
 import { mediaTypeByName } from './mediaTypes'
 import { parseXml } from './parseMarkup'
@@ -99,11 +100,14 @@ export async function readPackage(archive: Archive): Promise<Package> {
   const layout = layoutOf(root)
   const spineStep = 2 * (root.children.filter(isElement).indexOf(spineElement) + 1) || 6
 
-  const spine = findAll(spineElement, 'itemref').map(({ attributes }, index): SpineItem => {
+  // A spine may name one file any number of times.
+  const itemrefs = findAll(spineElement, 'itemref')
+  checkEntryCount(itemrefs.length)
+  const spine = itemrefs.map(({ attributes }, index): SpineItem => {
     const item = readableItem(manifest, attributes.idref)
     const entry = item && archive.find(item.href)
     const linear = item !== undefined && attributes.linear !== 'no'
-    if (linear && !entry) throw damagedEpub(`${item.href} is missing from it.`)
+    if (linear && !entry) throw archive.missing(item.href)
     return {
       href: entry?.name ?? '',
       linear,

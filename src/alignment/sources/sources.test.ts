@@ -5,6 +5,7 @@ import { unattendedFailures } from '@/lib/failure'
 import { addBook } from '@/library/books'
 import { files } from '@/platform/files'
 import { networkSettings } from '@/settings/network'
+import { pickedBytes } from '@test/fixtures/audioBytes'
 import { buildEpub, type EpubSpec } from '@test/fixtures/epub'
 import { markersFor, narratedBook } from '@test/fixtures/narrated'
 import { sendJson, startStandIn } from '@test/support/standIn'
@@ -65,14 +66,8 @@ async function bookWith(spec: EpubSpec) {
   return id
 }
 
-function importJson(id: string, json: unknown) {
-  const bytes = Buffer.from(JSON.stringify(json))
-  return importMarkerFile(id, {
-    path: 'm.json',
-    size: bytes.length,
-    open: async () => bytesSource(bytes),
-  })
-}
+const importJson = (id: string, json: unknown) =>
+  importMarkerFile(id, pickedBytes('m.json', Buffer.from(JSON.stringify(json))))
 
 async function withService(
   reply: Parameters<typeof startStandIn>[0],
@@ -167,6 +162,18 @@ test('a lookup is pending until it is answered, and never replaces a file that c
       })
     },
   )
+})
+
+test('a marker file in UTF-16 is read; one in a legacy encoding or over 256 MiB is refused', async () => {
+  const id = await bookWith(text)
+  const json = JSON.stringify({ title: 'Été', markers: await markersFor(text, 1000) })
+  const fileIn = (encoding: BufferEncoding, mark = '') =>
+    pickedBytes('m.json', Buffer.from(mark + json, encoding))
+  await expect(importMarkerFile(id, fileIn('latin1'))).rejects.toThrow('not text in UTF-8')
+  const huge = { ...fileIn('utf8'), size: 256 * 2 ** 20 + 1 }
+  await expect(importMarkerFile(id, huge)).rejects.toThrow('limit of 256 MiB')
+  await importMarkerFile(id, fileIn('utf16le', '\ufeff'))
+  expect(statusOf(id)).toBe('aligned')
 })
 
 test('a search that a kill cut off goes on at the next start', async () => {

@@ -125,6 +125,12 @@ describe('limits', () => {
     bytes.writeUInt16LE(50_001, bytes.length - 12)
     await expect(open(bytes)).rejects.toThrow('limit of 50,000 entries')
   })
+
+  test('so is a reading order that names one page as often', async () => {
+    const spine = `<package><spine>${'<itemref idref="s0"/>'.repeat(50_001)}</spine></package>`
+    const bytes = buildEpub({ entries: { 'EPUB/package.opf': spine } })
+    await expect(open(bytes)).rejects.toThrow('limit of 50,000 entries')
+  })
 })
 
 describe('a refusal names its cause', () => {
