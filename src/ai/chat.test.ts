@@ -1,3 +1,5 @@
+import fc from 'fast-check'
+import { mutatedJson, unlessRefused } from '@test/fixtures/mutations'
 import { sendJson, startStandIn } from '@test/support/standIn'
 import { baseUrlOf, complete } from './chat'
 
@@ -46,4 +48,17 @@ test.each([
 test('a key with a line break is refused before anything is sent', async () => {
   await expect(askStandIn(saying('x'), 'sk\nX-Evil: 1')).rejects.toThrow('Check your API key')
   expect(provider.requests).toEqual([])
+})
+
+test('a mutated reply gives an answer or a refusal', async () => {
+  const reply = {
+    choices: [{ message: { content: [{ text: '<think>Hm</think>' }, { text: 'Yes' }] } }],
+  }
+  const fetched = jest.spyOn(globalThis, 'fetch')
+  const property = fc.asyncProperty(mutatedJson(reply), async (text) => {
+    fetched.mockResolvedValue(new Response(text))
+    const asking = complete({ baseUrl: 'https://a.example', model: 'm', apiKey: '' }, prompt)
+    return (await unlessRefused(asking)) !== ''
+  })
+  await fc.assert(property, { seed: 10, numRuns: 100 }).finally(() => fetched.mockRestore())
 })

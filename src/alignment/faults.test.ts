@@ -70,6 +70,7 @@ const FROM_FILE = 'aligned from file, 300 markers, 0 stray, job none'
 beforeAll(async () => {
   markers = await markersFor(TEXT, 1000)
   const app = await launch()
+  app.disk.files.set('a.mp3', Buffer.from('sound'))
   const durationMs = COUNT * 1000
   const contents = {
     files: [{ path: 'a.mp3', name: 'a.mp3', durationMs }],
@@ -190,6 +191,14 @@ test('an EPUB that cannot be removed keeps its markers', async () => {
   await expect(app.removeCompanion(id)).rejects.toThrow('Could not save')
   await app.rest()
   expect(await describeBook(app)).toBe(FROM_FILE)
+})
+
+test('overlays of over 500,000 markers are refused with the limit', async () => {
+  jest.doMock('./sources/overlayMarkers', () => ({ overlayMarkers: async () => Array(500_001) }))
+  const app = await launch(withFile).finally(() => jest.dontMock('./sources/overlayMarkers'))
+  await app.attachEpub(id, bytesSource(buildEpub({ sections: [{ overlay: '<par/>' }] })))
+  await app.rest()
+  expect(app.companions.get(id).alignmentNote).toContain('limit of 500,000 markers')
 })
 
 describe('a lookup', () => {

@@ -24,7 +24,7 @@ export interface NarrationFile {
   open(): Promise<ByteSource>
 }
 
-const CLOCK = /^(?:npt=)?(?:(?:(\d+):)?(\d+):)?(\d+(?:\.\d*)?|\.\d+)(h|min|s|ms)?$/
+const CLOCK = /^(?:npt=)?(?:(?:(\d{1,12}):)?(\d{1,12}):)?(\d{1,12}(?:\.\d*)?|\.\d+)(h|min|s|ms)?$/
 const UNIT_MS: Record<string, number> = { h: 3_600_000, min: 60_000, s: 1000, ms: 1 }
 
 /** A SMIL clock value, such as 1:02:03.5, 02:03, 4.5s or 300ms. */

@@ -109,6 +109,7 @@ test('in any markup, sentences are in order and each CFI leads back to its text'
 test.each([
   ['nested elements', '<div>'],
   ['unclosed quotes', `<a b="'<a b='"`],
+  ['unclosed raised links', '<sup><a href="#">'],
   ['stray end tags', '<b></i>'],
   ['open comments and doctypes', '<!x[<'],
   ['dots', '. '],

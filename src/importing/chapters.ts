@@ -7,7 +7,7 @@ import { asTitle, folderPartOf, nameOf, stemOf } from './names'
 /** Audio this long before the first mark is a chapter of its own; less joins the first. */
 const SHORTEST_OPENING_MS = 30_000
 /** How OverDrive marks a chapter that goes on: "Chapter 3 (continued)" or "Chapter 3 (12:40)". */
-const CONTINUATION = /\s*\((continued|cont\.?|\d+:\d\d(:\d\d)?)\)$/i
+const CONTINUATION = /\((continued|cont\.?|\d+:\d\d(:\d\d)?)\)$/i
 
 /** The first way of naming files that tells them all apart. */
 function fileTitles(files: readonly DraftFile[], bookTitle: string): string[] {
@@ -59,7 +59,7 @@ function marksOnTimeline(files: readonly DraftFile[], bookTitle: string): Mark[]
 }
 
 function withoutContinuations(marks: Mark[]): Mark[] {
-  const baseOf = (mark: Mark | undefined) => mark?.title.replace(CONTINUATION, '')
+  const baseOf = (mark: Mark | undefined) => mark?.title.replace(CONTINUATION, '').trimEnd()
   return marks.filter(
     (mark, index) => !CONTINUATION.test(mark.title) || baseOf(mark) !== baseOf(marks[index - 1]),
   )

@@ -10,6 +10,7 @@ import {
 } from '@test/fixtures/audioBytes'
 import { buildEpub } from '@test/fixtures/epub'
 import { buildChapters } from './chapters'
+import { readPickedCover } from './covers'
 import { readDraft } from './readDraft'
 
 type Folder = Record<string, Uint8Array>
@@ -235,6 +236,7 @@ describe('limits', () => {
     const huge = { path: 'cover.png', size: 2 ** 25 + 1, open: jest.fn() }
     const draft = await readDraft({ name: 'A', files: [pickedBytes('a.mp3', PLAIN), huge] })
     expect(draft).toMatchObject({ cover: undefined, remarks: [naming('32 MiB')] })
+    await expect(readPickedCover(huge)).rejects.toMatchObject(naming('32 MiB'))
     expect(huge.open).not.toHaveBeenCalled()
   })
 })

@@ -6,13 +6,15 @@ const Text = v.nullish(v.string(), '')
 const Seconds = v.pipe(v.number(), v.finite(), v.minValue(0))
 /** It is appended to the server's address, so it must not be able to change the host. */
 const ServerPath = v.pipe(v.string(), v.startsWith('/'))
+/** Tokens go into headers and addresses. */
+const Token = v.nullish(v.pipe(v.string(), v.regex(/^[!-~]*$/)), '')
 
 const Metadata = v.object({ title: Text, authorName: Text })
 
 export const StatusSchema = v.object({ isInit: v.boolean() })
 
 export const TokensReplySchema = v.pipe(
-  v.object({ user: v.object({ accessToken: Text, refreshToken: Text, token: Text }) }),
+  v.object({ user: v.object({ accessToken: Token, refreshToken: Token, token: Token }) }),
   v.transform(({ user }) =>
     // Servers before 2.26 give one token, which does not expire.
     user.accessToken

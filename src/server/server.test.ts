@@ -174,3 +174,16 @@ corpusTest.each([
   const reply = JSON.parse(readFileSync(corpusPath('audiobookshelf', `${name}.json`), 'utf8'))
   expect(v.safeParse(schema, reply).issues).toBeUndefined()
 })
+
+test.each([
+  ['5,000 files', { tracks: Array(5001).fill({ ...tracks[1], seconds: 1 }) }],
+  ['500 hours', { tracks: [{ ...tracks[1], seconds: 500 * 3600 + 1 }] }],
+  [
+    '10,000 chapters',
+    { chapters: Array.from({ length: 10_001 }, (_, at) => ({ start: at / 500 })) },
+  ],
+])('a server’s book of over %s is refused', async (limit, change) => {
+  shelf = await startAudiobookshelf([{ ...item, ...change }])
+  const adding = bookOfItem(await logIn(shelf.url, 'me', 'secret'), 'one')
+  await expect(adding).rejects.toMatchObject({ detail: expect.stringContaining(limit) })
+})

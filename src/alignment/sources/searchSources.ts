@@ -7,6 +7,7 @@ import { files } from '@/platform/files'
 import { spansOf } from '@/player/timeline'
 import { alignAutomatically } from '../device/alignment'
 import { readEveryMarker, removeOutdatedMarkers } from '../markers/markerStore'
+import { MAX_MARKERS } from '../markers/model'
 import { adopt, checkAgainst, setStatus, stillAttached } from './adopt'
 import { lookUpMarkers } from './lookup'
 import { overlayMarkers, type BookAudio } from './overlayMarkers'
@@ -35,7 +36,10 @@ async function adoptOverlays(companion: Companion): Promise<boolean> {
       ? overlayMarkers(epub, sizes, await readBookAudio(companion.bookId))
       : [],
   )
-  if (markers.length > 0) await adopt(companion, 'overlays', markers)
+  if (markers.length > MAX_MARKERS) {
+    const alignmentNote = 'This EPUB’s own timings are over the limit of 500,000 markers'
+    await setStatus(companion, { alignmentStatus: 'failed', alignmentNote })
+  } else if (markers.length > 0) await adopt(companion, 'overlays', markers)
   return markers.length > 0
 }
 

@@ -142,13 +142,16 @@ test('a cut does not depend on the cuts before it', async () => {
 
 test('a file with changed bytes gives a clip or a refusal', async () => {
   const files = Object.values(codedAudio).map((build) => readFileSync(build()))
-  const changes = fc.array(fc.tuple(fc.nat(1500), fc.constantFrom(0, 1, 0x7f, 0xff)), {
+  const part = fc.constantFrom('moov', 'stsc', 'stco', 'moof', 'Xing', 'Info')
+  const changes = fc.array(fc.tuple(part, fc.nat(1500), fc.constantFrom(0, 1, 0x7f, 0xff)), {
     minLength: 4,
   })
   const property = fc.asyncProperty(fc.constantFrom(...files), changes, async (file, edits) => {
     const bytes = Buffer.from(file)
-    const indexAt = Math.max(0, bytes.lastIndexOf('moov'))
-    for (const [at, value] of edits) bytes[indexAt + at] = value
+    for (const [name, at, value] of edits) {
+      const partAt = [name, 'moov'].map((each) => file.lastIndexOf(each)).find((at) => at >= 0)
+      bytes[(partAt ?? 0) + at] = value
+    }
     try {
       const clip = await (await openTrack(bytesSource(bytes))).cut({ startMs: 900, endMs: 31_000 })
       expect(clip?.bytes.length ?? 0).toBeLessThan(40e6)
