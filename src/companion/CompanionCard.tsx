@@ -95,8 +95,8 @@ export function CompanionCard({ book }: { book: Book }) {
 }
 
 const useStyles = themedStyles(() => ({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  overline: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  overline: { flexGrow: 1, flexShrink: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  action: { flexGrow: 1, maxWidth: '100%' },
+  action: { flexGrow: 1 },
 }))

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Button } from '@/ui/Button'
 import { IconButton } from '@/ui/IconButton'
 import { Notice } from '@/ui/Notice'
-import { Text } from '@/ui/Text'
+import { Pinned, Text } from '@/ui/Text'
 import { useColors } from '@/ui/theme'
 import { space } from '@/ui/tokens'
 import { showFailuresInPlace } from './announceFailures'
@@ -51,14 +51,16 @@ export function PlayerPanel({ leading, readAlong }: Props) {
         <View style={styles.header}>
           {leading}
           <View style={styles.names}>
-            <Text variant="control" role="heading" numberOfLines={2} centered={!!leading}>
-              {book.title}
-            </Text>
-            {book.author ? (
-              <Text variant="detail" numberOfLines={1} centered={!!leading}>
-                {book.author}
+            <Pinned>
+              <Text variant="control" role="heading" numberOfLines={2} centered={!!leading}>
+                {book.title}
               </Text>
-            ) : null}
+              {book.author ? (
+                <Text variant="detail" numberOfLines={1} centered={!!leading}>
+                  {book.author}
+                </Text>
+              ) : null}
+            </Pinned>
           </View>
           <IconButton icon="history" label="Recent places" onPress={() => setShowsPlaces(true)} />
         </View>

@@ -100,5 +100,5 @@ export function ReadAlongStatus({ book }: { book: Book }) {
 const styles = StyleSheet.create({
   status: { gap: space.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap' },
-  action: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.xs },
+  action: { flexGrow: 1, paddingHorizontal: space.xs },
 })

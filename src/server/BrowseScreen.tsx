@@ -7,6 +7,7 @@ import { inBackground } from '@/lib/failure'
 import { routes } from '@/lib/routes'
 import { useStore } from '@/lib/useStore'
 import { ChipRow } from '@/ui/ChipRow'
+import { scrolledByKeys } from '@/platform/keys'
 import { useCollection } from '@/storage/useCollection'
 import { Button } from '@/ui/Button'
 import { EmptyState } from '@/ui/EmptyState'
@@ -86,6 +87,7 @@ function Browse({ server }: { server: Server }) {
       </View>
       {search.items.length > 0 ? (
         <FlashList
+          {...scrolledByKeys}
           data={search.items}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}

@@ -46,6 +46,7 @@ export function Button({ title, kind = 'main', icon, busy, disabled, style, ...p
 
 const useStyles = themedStyles((colors) => ({
   button: {
+    maxWidth: '100%',
     minHeight: TARGET_DP,
     flexDirection: 'row',
     alignItems: 'center',
@@ -55,7 +56,7 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.md,
     borderRadius: radius.card,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   main: {
     paddingHorizontal: space.xl,
     backgroundColor: colors.accent,

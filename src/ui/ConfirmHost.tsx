@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native'
 import Animated, { FadeIn } from 'react-native-reanimated'
 import { useStore } from '@/lib/useStore'
+import { scrolledByKeys } from '@/platform/keys'
 import { overlay } from '@/platform/overlay'
 import { Button } from './Button'
 import { openQuestion, type Question } from './confirm'
@@ -28,7 +29,7 @@ function Dialog(question: Question & { answer(yes: boolean): void }) {
       style={[StyleSheet.absoluteFill, styles.scrim]}
     >
       <View ref={takeFocus} role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.words}>
+        <ScrollView {...scrolledByKeys} contentContainerStyle={styles.words}>
           <Text variant="heading">{title}</Text>
           {detail ? <Text color="secondary">{detail}</Text> : null}
         </ScrollView>

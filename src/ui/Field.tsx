@@ -63,5 +63,5 @@ const useStyles = themedStyles((colors) => ({
   tall: { minHeight: 110, textAlignVertical: 'top' },
   wrong: { borderColor: colors.accentText },
   error: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  errorText: { flex: 1 },
+  errorText: { flex: 1, minWidth: 0 },
 }))

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { goBack } from './goBack'
 import { IconButton } from './IconButton'
-import { Text } from './Text'
+import { Pinned, Text } from './Text'
 import { space } from './tokens'
 
 export interface HeaderProps {
@@ -17,28 +17,30 @@ export interface HeaderProps {
 
 export function Header({ title, overline, leave = 'back', onLeave, actions }: HeaderProps) {
   return (
-    <View style={styles.header}>
-      {leave !== 'none' && (
-        <IconButton
-          icon={leave === 'back' ? 'arrow-back' : 'close'}
-          label={leave === 'back' ? 'Back' : 'Close'}
-          onPress={onLeave ?? goBack}
-        />
-      )}
-      <View style={styles.words}>
-        {overline ? (
-          <Text variant="overline" numberOfLines={1}>
-            {overline}
-          </Text>
-        ) : null}
-        {title ? (
-          <Text variant={leave === 'none' ? 'title' : 'heading'} numberOfLines={2}>
-            {title}
-          </Text>
-        ) : null}
+    <Pinned>
+      <View style={styles.header}>
+        {leave !== 'none' && (
+          <IconButton
+            icon={leave === 'back' ? 'arrow-back' : 'close'}
+            label={leave === 'back' ? 'Back' : 'Close'}
+            onPress={onLeave ?? goBack}
+          />
+        )}
+        <View style={styles.words}>
+          {overline ? (
+            <Text variant="overline" numberOfLines={1}>
+              {overline}
+            </Text>
+          ) : null}
+          {title ? (
+            <Text variant={leave === 'none' ? 'title' : 'heading'} numberOfLines={2}>
+              {title}
+            </Text>
+          ) : null}
+        </View>
+        {actions}
       </View>
-      {actions}
-    </View>
+    </Pinned>
   )
 }
 

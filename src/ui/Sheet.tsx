@@ -13,7 +13,7 @@ import { overlay } from '@/platform/overlay'
 import { CrashGuard } from './CrashGuard'
 import { IconButton } from './IconButton'
 import { durationsMs } from './motion'
-import { Text } from './Text'
+import { Pinned, Text } from './Text'
 import { themedStyles } from './theme'
 import { COLUMN_DP, radius, space } from './tokens'
 import { useKeyboardHeight } from './useKeyboardHeight'
@@ -78,7 +78,9 @@ function Presented(props: Props & { onGone(): void }) {
         height ? styles.filling : { paddingBottom: insets.bottom + space.xl },
       ]}
     >
-      <Heading {...props} />
+      <Pinned>
+        <Heading {...props} />
+      </Pinned>
       <CrashGuard Frame={View}>{props.children}</CrashGuard>
     </View>
   )
@@ -137,7 +139,9 @@ function Heading({ title, overline, onClose }: Props) {
             {overline}
           </Text>
         ) : null}
-        <Text variant="heading">{title}</Text>
+        <Text variant="heading" numberOfLines={3}>
+          {title}
+        </Text>
       </View>
       <IconButton bare icon="close" color="secondary" label="Close" onPress={onClose} />
     </View>

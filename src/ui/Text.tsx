@@ -1,3 +1,4 @@
+import { createContext, use, type ReactNode } from 'react'
 import { Text as NativeText, type TextProps } from 'react-native'
 import { useColors } from './theme'
 import { CONTROL_TEXT_SCALE, type ColorRole } from './tokens'
@@ -11,13 +12,21 @@ interface Props extends TextProps {
   fitted?: boolean
 }
 
+const IsPinned = createContext(false)
+
+/** Around a bar that does not scroll away. Its text grows only so far, to leave the content room. */
+export const Pinned = ({ children }: { children: ReactNode }) => (
+  <IsPinned value>{children}</IsPinned>
+)
+
 export function Text({ variant = 'body', color, centered, fitted, style, ...props }: Props) {
   const colors = useColors()
   const isHeading = variant === 'title' || variant === 'heading'
   return (
     <NativeText
       role={isHeading ? 'heading' : undefined}
-      {...(fitted && { numberOfLines: 1, maxFontSizeMultiplier: CONTROL_TEXT_SCALE })}
+      numberOfLines={fitted ? 1 : undefined}
+      maxFontSizeMultiplier={use(IsPinned) || fitted ? CONTROL_TEXT_SCALE : undefined}
       style={[
         typeStyles[variant],
         { color: colors[color ?? (variant === 'overline' ? 'gold' : 'text')] },

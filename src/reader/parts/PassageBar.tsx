@@ -5,7 +5,7 @@ import { inBackground } from '@/lib/failure'
 import { startNote } from '@/notes/capture'
 import { usePassageActions } from '@/readalong/usePassageActions'
 import { Icon } from '@/ui/Icon'
-import { Text } from '@/ui/Text'
+import { Pinned, Text } from '@/ui/Text'
 import { showToast } from '@/ui/toast'
 import { Touch } from '@/ui/Touch'
 import type { Reader } from '../createReader'
@@ -46,9 +46,11 @@ export function PassageBar({ reader, passage }: { reader: Reader; passage: Passa
           }}
         >
           <Icon name={icon} size={20} color="accentText" />
-          <Text variant="label" centered maxFontSizeMultiplier={1.25}>
-            {label}
-          </Text>
+          <Pinned>
+            <Text variant="label" centered>
+              {label}
+            </Text>
+          </Pinned>
         </Touch>
       ))}
     </FloatingPill>
@@ -56,14 +58,14 @@ export function PassageBar({ reader, passage }: { reader: Reader; passage: Passa
 }
 
 const styles = StyleSheet.create({
-  bar: { flexWrap: 'nowrap', alignItems: 'stretch', paddingHorizontal: 10 },
+  bar: { flexWrap: 'wrap', alignItems: 'stretch', paddingHorizontal: 6 },
   action: {
-    flexShrink: 1,
-    minWidth: 52,
+    minWidth: 48,
+    maxWidth: 78,
     minHeight: 56,
     alignItems: 'center',
     gap: 2,
     paddingVertical: 8,
-    paddingHorizontal: 6,
+    paddingHorizontal: 4,
   },
 })
