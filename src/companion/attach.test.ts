@@ -149,6 +149,17 @@ test('a kill at any step of a removal leaves the EPUB whole or gone', async () =
   expect([...outcomes]).toEqual(['Old, 1', 'This book has no EPUB, 0'])
 })
 
+test('a huge page is parsed before anything is stored', async () => {
+  const app = await launch()
+  const before = app.disk()
+  jest.doMock('@/epub/sentences', () => ({
+    readSectionText: () => Promise.reject(new Error('Heap')),
+  }))
+  const next = await launch(before).finally(() => jest.dontMock('@/epub/sentences'))
+  await expect(next.attach({ sections: [' '.repeat(2 ** 22)] })).rejects.toThrow('Heap')
+  expect(next.disk()).toEqual(before)
+})
+
 test('two attachments at once leave one EPUB', async () => {
   const app = await launch()
   await Promise.all([app.attach(OLD), app.attach(NEW)])

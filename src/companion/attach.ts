@@ -1,7 +1,8 @@
 import * as v from 'valibot'
 import { checkPages } from '@/epub/checkPages'
-import { openEpub } from '@/epub/openEpub'
+import { openEpub, type Epub } from '@/epub/openEpub'
 import { narrationFiles } from '@/epub/overlays'
+import { readSectionText } from '@/epub/sentences'
 import { buffered } from '@/importing/audio/binary'
 import { withSink, type ByteSource } from '@/lib/bytes'
 import { asFailure, Failure, unattendedFailures } from '@/lib/failure'
@@ -55,6 +56,15 @@ const change = (bookId: string, work: () => Promise<void>) =>
     }
   })
 
+const HUGE_PAGE_BYTES = 4 * 2 ** 20
+
+/** A page that exhausts the memory must do so now: once stored, it would at every start. */
+async function tryHugePages(epub: Epub) {
+  for (const [index, { size }] of epub.spine.entries()) {
+    if (size > HUGE_PAGE_BYTES) await readSectionText(epub, index)
+  }
+}
+
 /**
  * Attaches an EPUB, or replaces the one there. Saving the record is the one step that changes
  * anything, so a failure or a kill leaves the old EPUB or the new one. The caller closes `source`.
@@ -62,6 +72,7 @@ const change = (bookId: string, work: () => Promise<void>) =>
 export async function attachEpub(bookId: string, source: ByteSource): Promise<void> {
   const epub = await openEpub(buffered(source))
   await checkPages(epub)
+  await tryHugePages(epub)
   const audio = (await narrationFiles(epub)).map(({ path, size }) => ({ href: path, size }))
   await change(bookId, async () => {
     const epubPath = `${epubFolderOf(bookId)}/${newId()}.epub`
