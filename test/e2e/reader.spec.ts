@@ -239,3 +239,45 @@ test('check 7: a note on selected text is listed, and leads back to its passage'
   await button(page, 'Back to where you were').click()
   await onScreen(page).toContain('Heading1')
 })
+
+for (const flow of ['scroll', 'pages']) {
+  test(`keys alone read, choose a sentence, and get in and out of the text, in ${flow}`, async ({
+    page,
+  }) => {
+    const audio = await probeAudio(page)
+    const link = (name) => `<p><a href="c1.xhtml">${name}</a></p>`
+    const sections = [link('Near') + paragraphs(1, 30) + link('Far'), link('Next')]
+    await openInReader(page, epubFile({ sections }))
+    // The player's keys act on the last book that was played.
+    await button(page, 'Play').click()
+    await button(page, 'Pause').click()
+    await writeRecords(page, { 'settings/reader': { flow } })
+    await page.reload()
+    await readerIsReady(page)
+    const text = (await bookFrame(page)).getByRole('main')
+    const press = (key) => page.keyboard.press(key)
+    await expect(text).toBeFocused()
+
+    await press('Tab')
+    await expect(section(page, 1).getByRole('link', { name: 'Near' })).toBeFocused()
+    await press('Tab')
+    await expect(page.locator('iframe[title="Book"]')).not.toBeFocused()
+    await press('Shift+Tab')
+    await expect(text).toHaveCSS('outline-width', '2px')
+    expect(await textOnScreen(page)).toMatch(/^Near/)
+    await press('Shift+Tab')
+    await expect(button(page, 'Display')).toBeFocused()
+    await press('Tab')
+
+    await press('Enter')
+    await expect.poll(() => marked(page, 'passage')).toEqual(['Near'])
+    await press('ArrowDown')
+    await expect.poll(() => marked(page, 'passage')).toEqual(['Word c1p0 goes here.'])
+    await press('Escape')
+    await expect(page.getByRole('toolbar', { name: 'Passage' })).toBeHidden()
+    await press('PageDown')
+    await onScreen(page).not.toContain('c1p0')
+    await press('k')
+    await expect.poll(async () => (await audio()).paused).toBe(false)
+  })
+}

@@ -6,6 +6,7 @@ import { cfiPointOf } from './domCfi'
 import type { Frame } from './frame'
 import { characterAt } from './geometry'
 import { createGestures } from './gestures'
+import { createKeyboardFocus } from './keyboardFocus'
 import { createLinkFollower } from './links'
 import { styleOwnMarks } from './marks'
 import { createPassages } from './passages'
@@ -52,8 +53,10 @@ export function connectBook({ epub, channel, element, layout, paint, ...page }: 
       void view.turn(step, from)
     },
     onKey: { Escape: dismiss, Enter: chooseFirstSentence },
+    onArrow: passages.moveChoice,
     isSelecting: passages.isSelecting,
   })
+  const watchFocusIn = createKeyboardFocus(view, element)
   let browsedAt = -Infinity
 
   function browse(how: 'onward' | 'back' | 'selecting') {
@@ -70,6 +73,7 @@ export function connectBook({ epub, channel, element, layout, paint, ...page }: 
   }
 
   function chooseFirstSentence() {
+    if (passages.isChosen()) return passages.clear()
     const point = view.strip.firstPointShown()
     if (point) void passages.chooseSentenceAt(point)
   }
@@ -91,6 +95,7 @@ export function connectBook({ epub, channel, element, layout, paint, ...page }: 
     await page.prepare(frame)
     styleOwnMarks(frame.document)
     listenTo(frame.document, frame)
+    watchFocusIn(frame.document)
     passages.watchSelection(frame)
     frame.document.addEventListener('toggle', () => view.reflow(() => undefined), true)
     frame.document.addEventListener('auxclick', (event) => event.preventDefault())
@@ -109,6 +114,7 @@ export function connectBook({ epub, channel, element, layout, paint, ...page }: 
   }
 
   listenTo(document)
+  watchFocusIn(document)
   serveSearch(epub, positions, channel)
   view.scroller.onUserScroll((movedPx) => browse(movedPx > 0 ? 'onward' : 'back'))
   view.onMove(async (point) => {

@@ -25,6 +25,7 @@ const BLANK = `<!doctype html><meta http-equiv="Content-Security-Policy" content
 async function openBlank(slot: HTMLElement, title: string) {
   const iframe = document.createElement('iframe')
   iframe.title = title
+  iframe.tabIndex = -1
   // Without allow-scripts, WebKit would not call even the page's own listeners in the frame.
   iframe.sandbox.add('allow-same-origin', 'allow-scripts')
   iframe.setAttribute('scrolling', 'no')

@@ -14,13 +14,16 @@ export interface GestureHandlers {
   /** Moves the text by hand. `from` is where a drag began. */
   onTurn(step: 1 | 0 | -1, from?: number): void
   onKey: Record<string, (() => void) | undefined>
+  /** True when it has used the key, which then moves no text. */
+  onArrow(step: 1 | -1): boolean
   isSelecting(): boolean
 }
 
 const isWithin = (event: Event, selector: string) => !!(event.target as Element).closest?.(selector)
 
 /** Gives a function that listens to the page's own document, or to a section's. */
-export function createGestures(view: View, { onTap, onTurn, onKey, isSelecting }: GestureHandlers) {
+export function createGestures(view: View, handlers: GestureHandlers) {
+  const { onTap, onTurn, onKey, onArrow, isSelecting } = handlers
   const { scroller } = view
   // Screen coordinates, since a frame moves under a dragging finger.
   let press: { x: number; y: number; at: number; offset: number; isFresh: boolean } | undefined
@@ -66,17 +69,24 @@ export function createGestures(view: View, { onTap, onTurn, onKey, isSelecting }
   function keyDown(event: KeyboardEvent) {
     if (event.ctrlKey || event.metaKey || event.altKey || document.querySelector('dialog')) return
     if (event.shiftKey && event.key !== ' ') return
+    // They would go to the ends of whichever sections happen to be loaded.
+    if (event.key === 'Home' || event.key === 'End') return event.preventDefault()
     const steps: Record<string, number | undefined> = {
       ...(!isWithin(event, '[data-wide]') && { ArrowRight: rightward(), ArrowLeft: -rightward() }),
-      ...(view.geometry().isPaged && { ArrowDown: 1, ArrowUp: -1 }),
+      ArrowDown: 1,
+      ArrowUp: -1,
       PageDown: 1,
       PageUp: -1,
       ' ': event.shiftKey ? -1 : 1,
     }
     const step = steps[event.key]
     if (step) {
+      const way = step > 0 ? 1 : -1
+      if (event.key.startsWith('Arrow') && onArrow(way)) return event.preventDefault()
+      // The engine scrolls by a line.
+      if (/Arrow(Up|Down)/.test(event.key) && !view.geometry().isPaged) return
       event.preventDefault()
-      onTurn(step > 0 ? 1 : -1)
+      onTurn(way)
     } else if (!isWithin(event, 'a[href], summary')) onKey[event.key]?.()
   }
 

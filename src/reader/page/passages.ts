@@ -1,7 +1,7 @@
 import { cfiStart, formatCfi, spineIndexOf, type CfiPoint } from '@/epub/cfi'
 import type { Epub } from '@/epub/openEpub'
 import { offsetOfPoint, spanOfCfi } from '@/epub/sectionText'
-import { splitSentences } from '@/epub/sentences'
+import { splitSentences, type Sentence } from '@/epub/sentences'
 import type { Channel } from '../channel'
 import { passageChosen } from '../messages'
 import type { Frame } from './frame'
@@ -59,8 +59,35 @@ export function createPassages({ epub, textOf, view, channel, paint, onSelecting
     announce(cfi, cfiStart(cfi), text)
   }
 
+  function choose({ cfi, text }: Sentence, pointCfi: string) {
+    chosen = { cfi }
+    paint([cfi])
+    announce(cfi, pointCfi, text)
+  }
+
+  async function chooseBeside(cfi: string, step: 1 | -1) {
+    const section = await textOf(spineIndexOf(cfi))
+    const { start = 0 } = spanOfCfi(section, cfi) ?? {}
+    const at = section.paragraphs.findIndex(({ end }) => end > start)
+    const paragraphs = section.paragraphs.slice(Math.max(0, at - 1), at + 2)
+    const sentences = splitSentences({ ...section, paragraphs }, epub.language)
+    const next = sentences[sentences.findIndex((one) => one.cfi === cfi) + step]
+    if (!next) return
+    onSelecting()
+    choose(next, cfiStart(next.cfi))
+    await view.reveal(next.cfi)
+    // It may have moved to the other half of the screen.
+    if (chosen?.cfi === next.cfi) announce(next.cfi, cfiStart(next.cfi), next.text)
+  }
+
   return {
     clear,
+    /** Goes on to the next sentence of the section, or back. False while none is chosen. */
+    moveChoice(step: 1 | -1) {
+      if (!chosen || chosen.selectedIn) return false
+      void chooseBeside(chosen.cfi, step)
+      return true
+    },
     isChosen: () => chosen !== undefined,
     isSelecting: () => chosen?.selectedIn !== undefined,
 
@@ -84,10 +111,7 @@ export function createPassages({ epub, textOf, view, channel, paint, onSelecting
       if (!sentence) return false
       const isAgain = sentence.cfi === chosen?.cfi
       clear()
-      if (isAgain) return true
-      chosen = { cfi: sentence.cfi }
-      paint([sentence.cfi])
-      announce(sentence.cfi, formatCfi(section.cfiBase, point), sentence.text)
+      if (!isAgain) choose(sentence, formatCfi(section.cfiBase, point))
       return true
     },
   }

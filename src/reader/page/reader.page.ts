@@ -6,6 +6,7 @@ import { markNoted, openBook, pageReady, setLayout, type Layout } from '../messa
 import { connectToScreen } from './bridge'
 import { connectBook } from './connectBook'
 import { addStyle } from './dom'
+import { FOCUS_CSS, takeFocus } from './keyboardFocus'
 import { createMarks } from './marks'
 import type { ReaderPage, Section } from './readerPage'
 import { remoteSource } from './remoteSource'
@@ -35,7 +36,7 @@ let layout: Layout
 
 element.tabIndex = 0
 element.setAttribute('aria-label', 'Book text')
-addStyle(document, PAGE_CSS + ZOOM_CSS)
+addStyle(document, PAGE_CSS + FOCUS_CSS + ZOOM_CSS)
 
 /** Modules get their state before the book opens, so all of this works without a view too. */
 const page: ReaderPage = {
@@ -78,5 +79,6 @@ channel.on(openBook, async ({ size, at }) => {
   view = book.view
   view.onLayout(laidOut.emit)
   await book.showFirst(at)
+  takeFocus(element)
 })
 channel.send(pageReady, null)

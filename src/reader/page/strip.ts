@@ -81,6 +81,7 @@ export function createStrip({ epub, textOf, element, scroller, prepare }: StripO
 
     remove(frame: Frame) {
       frames = frames.filter((other) => other !== frame)
+      if (frame.slot.contains(document.activeElement)) element.focus({ preventScroll: true })
       frame.close()
     },
 
