@@ -3,7 +3,7 @@ import type { SectionSpec } from '../fixtures/epub'
 import { HOSTILE_BODY, HOSTILE_CSS } from '../fixtures/hostileStyle'
 import { button, expect, expectAccessible, shown, test } from './app'
 import { pickWith } from './importBook'
-import { colorsDrawn, facesDrawn } from './painted'
+import { colorsDrawn, facesDrawn, nameOfColor } from './painted'
 import { epubFile, openInReader, readerIsReady, section } from './readerPage'
 
 const HOSTILE = { head: `<style>${HOSTILE_CSS}</style>`, body: HOSTILE_BODY }
@@ -170,6 +170,32 @@ test('the same sentence stays on screen through each change, and on rotating', a
   await page.setViewportSize({ width: 844, height: 390 })
   await expect.poll(() => pixels(body, 'column-width')).toBeGreaterThan(390)
   await expect(kept).toBeInViewport()
+})
+
+test('a fixed page is toned down in the dark theme, and stays readable', async ({ page }) => {
+  await openInReader(
+    page,
+    epubFile({
+      metadata: '<meta property="rendition:layout">pre-paginated</meta>',
+      sections: [
+        {
+          head: '<meta name="viewport" content="width=390, height=600"/>',
+          body: '<h1 id="plain">Black on white</h1>',
+        },
+      ],
+    }),
+  )
+  const drawn = () => colorsDrawn(inBook(page, 'plain'))
+  const papers = { white: '#ffffff', grey: '#a6a6a6', dimmed: '#7d7d7d' }
+  const paper = async () => nameOfColor((await drawn()).ground, papers)
+  expect(await paper()).toBe('white')
+  await openSheet(page)
+  await choose(page, 'Dark')
+  await expect.poll(paper).toBe('grey')
+  await choose(page, 'Page')
+  await slideToEnd(page, 'Dimming')
+  await expect.poll(paper).toBe('dimmed')
+  expect((await drawn()).contrast).toBeGreaterThan(4.5)
 })
 
 test('the defaults screen previews a change, and follows the system', async ({ page }) => {

@@ -26,6 +26,14 @@ export async function facesDrawn(page: Page, ids: string[]): Promise<string[]> {
   return names
 }
 
+/** The name of the colour that `hex` is, allowing for the engine's rounding, or else `hex`. */
+export function nameOfColor(hex: string, names: Record<string, string>): string {
+  const channel = (color: string, at: number) => parseInt(color.slice(at, at + 2), 16)
+  const isNear = (other: string) =>
+    [1, 3, 5].every((at) => Math.abs(channel(hex, at) - channel(other, at)) <= 3)
+  return Object.keys(names).find((name) => isNear(names[name])) ?? hex
+}
+
 /** From an element's pixels: its commonest colour, the best contrast on it, and the inked share. */
 export async function colorsDrawn(element: Locator) {
   const png = (await element.screenshot()).toString('base64')

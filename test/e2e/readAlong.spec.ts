@@ -7,7 +7,16 @@ import { button, expect, expectAccessible, openTab, shown, test } from './app'
 import { probeAudio } from './audioProbe'
 import { importBook } from './importBook'
 import { turnOnLookups } from './markerService'
-import { epubFile, marked, readerIsReady, scrollText, tapWords, textOnScreen } from './readerPage'
+import { colorsDrawn, nameOfColor } from './painted'
+import {
+  epubFile,
+  marked,
+  section,
+  readerIsReady,
+  scrollText,
+  tapWords,
+  textOnScreen,
+} from './readerPage'
 
 const SENTENCE_MS = 1000
 const book = narratedBook([40, 40, 40])
@@ -171,6 +180,53 @@ test('a marker file gives words, unsure sentences, steps and search, beside the 
   await expect.poll(() => spoken(page), { timeout: 15_000 }).toMatch(/c3s\d/)
   await playOrPause(page)
   await expect.poll(async () => (await textOnScreen(page)).includes(await spoken(page))).toBe(true)
+})
+
+test('the spoken sentence is drawn in the chosen colour and style, with its word and focus', async ({
+  page,
+}) => {
+  const spec = {
+    sections: [
+      '<h1>Title</h1>',
+      '<p><b id="word">Waves</b> <b id="rest">came in over moss.</b></p><p><b id="other">Seas rose.</b></p>',
+    ],
+  }
+  const id = await importBook(page, { audio: audio(), epub: epubFile(spec) })
+  await page.goto(`/book/${id}`)
+  await chooseMarkerFile(page, JSON.stringify({ markers: await markersFor(spec, 60_000) }))
+  await expect(shown(page, 'Read-along by sentence, with your marker file.')).toBeVisible()
+  await readAlongFromPlayer(page)
+  await button(page, 'Display').click()
+  const choose = (name: string) => page.getByRole('radio', { name, exact: true }).click()
+  const drawn = (part: string) => colorsDrawn(section(page, 2).locator(`#${part}`))
+  const colors = {
+    page: '#f1e6d1',
+    coral: '#edcab3',
+    deepCoral: '#eab49c',
+    blue: '#c9d5d7',
+    deepBlue: '#abc8db',
+  }
+  const ground = async (part: string) => nameOfColor((await drawn(part)).ground, colors)
+  const expectGrounds = (word: string, rest: string) =>
+    expect.poll(async () => [await ground('word'), await ground('rest')]).toEqual([word, rest])
+
+  await choose('Highlight')
+  await expectGrounds('deepCoral', 'coral')
+  await choose('Blue')
+  await expectGrounds('deepBlue', 'blue')
+  await choose('Underline')
+  await expectGrounds('blue', 'page')
+  await page.getByRole('switch', { name: /Mark each word/ }).click()
+  await expectGrounds('page', 'page')
+  const underlined = (await drawn('rest')).inkedPixels
+  await choose('Fill')
+  await expectGrounds('blue', 'blue')
+  expect((await drawn('rest')).inkedPixels).toBeLessThan(underlined * 0.85)
+
+  expect((await drawn('other')).contrast).toBeGreaterThan(7)
+  await page.getByRole('switch', { name: /Focus/ }).click()
+  await expect.poll(async () => (await drawn('other')).contrast).toBeLessThan(3)
+  expect((await drawn('rest')).contrast).toBeGreaterThan(7)
 })
 
 test('with lookups off, import, playback and reading make no outside request', async ({

@@ -12,6 +12,7 @@ import {
   type BlockKind,
   type UsualText,
 } from './blockKinds'
+import { hyphens } from './css'
 import { declaredLength, declaredPx, narrowedInset } from './lengths'
 import type { Block, Part } from './survey'
 
@@ -61,7 +62,7 @@ function textBlock(part: Part, usual: UsualText): Declarations {
     isCompact && 'line-height:var(--tight-leading)',
     isFlat && 'font-weight:700',
     isRunning ? 'text-align:var(--align)' : !isSetOff(part) && 'text-align:start',
-    `hyphens:${isRunning ? 'var(--hyphens)' : 'manual'}`,
+    ...hyphens(isRunning ? 'var(--hyphens)' : 'manual'),
     kind === 'paragraph' && gap(element, 'margin-block-start', usual.marginBeforePx),
     kind === 'paragraph' && gap(element, 'margin-block-end', usual.marginAfterPx),
     indent(part, kind),

@@ -1,3 +1,6 @@
+/** iOS before 17 knows the property only with its prefix. */
+export const hyphens = (value: string) => [`-webkit-hyphens:${value}`, `hyphens:${value}`]
+
 /** A rule that wins over the publisher's, once it is inside `layered`. */
 export const rule = (selector: string, ...declarations: (string | false | undefined)[]) =>
   `${selector}{${declarations

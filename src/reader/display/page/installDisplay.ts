@@ -1,13 +1,18 @@
 import { fromBase64 } from '@/lib/base64'
 import type { ReaderPage, Section } from '../../page/readerPage'
+import { familyOf } from '../fonts/chosenFont'
 import { addFont, expectStyle, fontRefused, setStyle, type PageFont } from '../messages'
 import { DEFAULT_PREFS } from '../prefs'
 import { readerColors } from '../readerColors'
 import { layered } from './css'
 import { prepareText, type PreparedText } from './prepareText'
-import { dimFilter, highlightRules, textRules, type Look } from './sheets'
+import { fixedPageFilter, fixedPageRules, textRules, type Look } from './sheets'
 
 const NO_FACES: FontFace[] = []
+/** Its own box is 1.8 em high, so the highlights of two lines would overlap. WebKit ignores this. */
+const METRICS: Record<string, FontFaceDescriptors | undefined> = {
+  [familyOf('openDyslexic')]: { ascentOverride: '105%', descentOverride: '35%' },
+}
 
 interface Styled {
   sheet: HTMLStyleElement
@@ -43,7 +48,7 @@ function setRules(state: Styled, rules: string[]) {
 const loadFaces = ({ family, faces }: PageFont) =>
   Promise.all(
     faces.map(({ base64, ...descriptors }) =>
-      new FontFace(family, fromBase64(base64), descriptors).load(),
+      new FontFace(family, fromBase64(base64), { ...descriptors, ...METRICS[family] }).load(),
     ),
   )
 
@@ -61,10 +66,10 @@ export function installDisplay(page: ReaderPage): void {
     const state = styled.get(document)
     if (!state) return
     const { text } = state
-    setRules(state, [...highlightRules(look), ...(text ? textRules(look, text) : [])])
+    setRules(state, text ? textRules(look, text) : fixedPageRules(look))
     if (!text) {
       const frame = document.defaultView?.frameElement as HTMLElement | null
-      frame?.style.setProperty('filter', dimFilter(look.prefs))
+      frame?.style.setProperty('filter', fixedPageFilter(look))
     } else if (state.faces !== faces) {
       for (const face of state.faces) document.fonts.delete(face)
       for (const face of faces) document.fonts.add(face)

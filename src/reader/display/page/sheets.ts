@@ -1,8 +1,8 @@
 import { readableOn } from '../color'
 import type { PageFont } from '../messages'
 import type { ReaderPrefs } from '../prefs'
-import type { ReaderColors } from '../readerColors'
-import { rule } from './css'
+import { readerColors, type ReaderColors } from '../readerColors'
+import { hyphens, rule } from './css'
 import type { PreparedText } from './prepareText'
 
 export interface Look {
@@ -20,30 +20,39 @@ const HEAVIER_STROKE_EM = 0.035
 const HEAVIER_SHADOW = 'text-shadow:0.015em 0,-0.015em 0,0 0.015em'
 const HIGHLIGHT_NAMES = ['spoken', 'spoken-unsure', 'spoken-word', 'unspoken', 'noted']
 
-export const dimFilter = ({ dimPercent }: ReaderPrefs) =>
+const dimFilter = ({ dimPercent }: ReaderPrefs) =>
   dimPercent > 0 ? `brightness(${1 - dimPercent / 100})` : 'none'
+
+/**
+ * A fixed page is mostly white paper, and pictures forbid inverting it, so the dark theme lowers its
+ * light. At the least, black on white keeps a contrast of 5.
+ */
+export const fixedPageFilter = ({ prefs, colors }: Look) =>
+  colors.isDark ? `brightness(${0.65 - prefs.dimPercent / 250})` : dimFilter(prefs)
 
 /** What a heading gains for each unit of scale. It shrinks as text grows, so words still fit. */
 const headingStepPx = (sizePt: number) => (sizePt <= 20 ? sizePt : 20 - (sizePt - 20) * 0.75)
 
-export function highlightRules({ prefs, colors }: Look): string[] {
+function highlightRules({ prefs, colors }: Look): string[] {
   const fills = prefs.highlightStyle !== 'underline'
   const underlines = prefs.highlightStyle !== 'fill'
-  const line = (style: string) => `text-decoration:underline ${style} ${colors.underline} 2px`
+  const line = (style: string) => [
+    `text-decoration:underline ${style} ${colors.underline} 2px`,
+    'text-underline-offset:0.22em',
+  ]
   return [
     rule(':root', `--spoken-color:${colors.spoken}`),
     rule(
       '::highlight(spoken)',
       fills && `background-color:${colors.spoken}`,
-      underlines && line('solid'),
+      ...(underlines ? line('solid') : []),
     ),
     rule(
       '::highlight(spoken-unsure)',
       fills && `background-color:${colors.spokenUnsure}`,
-      underlines && line('dotted'),
+      ...(underlines ? line('dotted') : []),
     ),
     rule('::highlight(spoken-word)', `background-color:${colors.spoken}`),
-    rule('::highlight(unspoken)', `color:${colors.unspoken}`),
   ]
 }
 
@@ -117,7 +126,7 @@ function userRules({ prefs, colors, font }: Look, text: PreparedText): string[] 
       inheritsFont,
       'font-size:inherit',
       'line-height:inherit',
-      'hyphens:inherit',
+      ...hyphens('inherit'),
       'color:inherit',
       'background-color:transparent',
       `border-color:${colors.secondary}`,
@@ -140,7 +149,16 @@ function userRules({ prefs, colors, font }: Look, text: PreparedText): string[] 
   ]
 }
 
+/** Marks for white paper. Focus is left out: it would uncover the clear text that lies over a scan. */
+export const fixedPageRules = ({ prefs }: Look) =>
+  highlightRules({
+    prefs,
+    colors: readerColors({ ...prefs, theme: 'light', dimPercent: 0 }, false),
+  })
+
 export const textRules = (look: Look, text: PreparedText): string[] => [
+  ...highlightRules(look),
+  rule('::highlight(unspoken)', `color:${look.colors.unspoken}`),
   ...pageRules(look, text),
   ...(look.prefs.publisherStyle ? publisherRules(look, text) : userRules(look, text)),
 ]
