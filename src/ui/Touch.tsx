@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react'
+import { useId, type ReactNode } from 'react'
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
+import { isSecondTap } from '@/platform/doubleTap'
 import { onKeys } from '@/platform/keys'
 
 export interface TouchProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
@@ -13,9 +14,12 @@ export interface TouchProps extends Omit<PressableProps, 'style' | 'children' | 
   children?: ReactNode
 }
 
+let lastPressedId = ''
+
 /** Anything that can be pressed. Its role is button unless another is given. */
 export function Touch({ label, role = 'button', shrinks, style, ...props }: TouchProps) {
   const reducedMotion = useReducedMotion()
+  const id = useId()
   const { disabled, onPress } = props
   return (
     <Pressable
@@ -30,6 +34,12 @@ export function Touch({ label, role = 'button', shrinks, style, ...props }: Touc
         pressed && shrinks && !reducedMotion && { transform: [{ scale: 0.96 }] },
       ]}
       {...props}
+      onPress={(press) => {
+        // The first of two taps has put this control under the finger.
+        if (isSecondTap(press) && id !== lastPressedId) return
+        lastPressedId = id
+        onPress?.()
+      }}
     />
   )
 }

@@ -14,3 +14,5 @@ jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets'),
   getUIRuntimeHolder: () => ({}),
 }))
+// Every press that a test fires lands on one spot, with no time between.
+jest.mock('@/platform/doubleTap', () => ({ isSecondTap: () => false }))
