@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router'
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { routes } from '@/lib/routes'
 import { books } from '@/library/books'
 import { Button } from '@/ui/Button'
@@ -16,6 +16,8 @@ import { flashcards, keyOfCard, newCard, type CardDraft, type Flashcard } from '
 
 export function CardEditorScreen() {
   const [card] = useState(editedCard.get)
+  // Taken once, or a browser's Forward would open it again as it was before the editing.
+  useEffect(() => editedCard.set(undefined), [])
   return card ? <CardEditor given={card} /> : <Redirect href={routes.library} />
 }
 

@@ -7,7 +7,7 @@ export const editedCard = createStore<CardDraft | Flashcard | undefined>(undefin
 
 export function editCard(card: CardDraft | Flashcard) {
   editedCard.set(card)
-  router.push(routes.cardEditor)
+  router.navigate(routes.cardEditor)
 }
 
 /** Opens the editor on a new card. A quote alone is the answer; with a note, it is the prompt. */

@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router'
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { AskAi } from '@/ai/AskAi'
 import { startCard } from '@/flashcards/capture'
@@ -23,6 +23,8 @@ import { Quote } from './Quote'
 
 export function NoteEditorScreen() {
   const [note] = useState(editedNote.get)
+  // Taken once, or a browser's Forward would open it again as it was before the editing.
+  useEffect(() => editedNote.set(undefined), [])
   return note ? <NoteEditor note={note} /> : <Redirect href={routes.notes} />
 }
 

@@ -12,12 +12,12 @@ import { keyOfNote, notes, type Note } from './notes'
 
 type Anchor = Pick<Note, 'bookId' | 'quote' | 'cfi' | 'audioMs'>
 
-/** The note in the editor. A new one is stored once it is saved or typed in. */
+/** The note on its way to the editor. A new one is stored once it is saved or typed in. */
 export const editedNote = createStore<Note | undefined>(undefined)
 
 export function editNote(note: Note) {
   editedNote.set(note)
-  router.push(routes.noteEditor)
+  router.navigate(routes.noteEditor)
 }
 
 /** A note can be taken without the part of its anchor that could not be worked out. */

@@ -1,3 +1,5 @@
+import { usePathname } from 'expo-router'
+import { useEffect, useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import Animated, { FadeIn } from 'react-native-reanimated'
 import { useStore } from '@/lib/useStore'
@@ -23,6 +25,11 @@ function Dialog(question: Question & { answer(yes: boolean): void }) {
   const { title, detail, action, danger, answer } = question
   const styles = useStyles()
   useOverlay(() => answer(false))
+  const path = usePathname()
+  const [askedAt] = useState(path)
+  useEffect(() => {
+    if (path !== askedAt) answer(false)
+  })
   return (
     <Animated.View
       entering={FadeIn.duration(durationsMs.quick)}
