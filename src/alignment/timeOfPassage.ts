@@ -1,5 +1,6 @@
 import { companions } from '@/companion/companions'
 import { isCfi } from '@/epub/cfi'
+import { books } from '@/library/books'
 import { markerAtOrBefore } from './markers/findMarker'
 import { withMarkers } from './markers/markerStore'
 import { isWithin } from './markers/spans'
@@ -11,7 +12,7 @@ export interface PassageTime {
   isEstimate: boolean
 }
 
-/** When a passage is spoken. Undefined without an EPUB, and for a place that it does not have. */
+/** When a passage is spoken. Undefined without an EPUB, and for a place that is not recorded. */
 export async function timeOfPassage(bookId: string, cfi: string): Promise<PassageTime | undefined> {
   await companions.load()
   if (!companions.get(bookId) || !isCfi(cfi)) return undefined
@@ -27,7 +28,7 @@ export async function timeOfPassage(bookId: string, cfi: string): Promise<Passag
   // While the device is still aligning, the last marker before a passage may be chapters away.
   const estimatedMs = await estimateTime(bookId, cfi)
   if (estimatedMs === undefined) return undefined
-  return exact && isWithin(found?.covered ?? [], estimatedMs)
-    ? exact
-    : { ms: estimatedMs, isEstimate: true }
+  if (exact && isWithin(found?.covered ?? [], estimatedMs)) return exact
+  const isRecorded = estimatedMs < (books.get(bookId)?.durationMs ?? 0)
+  return isRecorded ? { ms: estimatedMs, isEstimate: true } : undefined
 }

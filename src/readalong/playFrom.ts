@@ -13,7 +13,7 @@ export const rejoined = createSignal()
 
 export async function playFrom(bookId: string, cfi: string) {
   const time = await timeOfPassage(bookId, cfi)
-  if (!time) throw new Failure('This passage is not in the book')
+  if (!time) throw new Failure('This passage is not in the recording')
   await player.open(bookId, { atMs: time.ms, play: true })
   rejoined.emit()
   if (time.isEstimate) showToast({ message: 'Playing from about here' })

@@ -8,8 +8,9 @@ const MAX_PAUSE_MS = 3000
 const AFTERGLOW_MS = 500
 const LONGEST_ASIDE_MS = 3 * 60_000
 
+/** A span's end counts, since a finished book stands at its very end. */
 export const isWithin = (spans: TimeSpan[], ms: number) =>
-  spans.some(({ startMs, endMs }) => startMs <= ms && ms < endMs)
+  spans.some(({ startMs, endMs }) => startMs <= ms && ms <= endMs)
 
 /** The same time, as spans in order that neither touch nor overlap. */
 export function joinSpans(spans: TimeSpan[]): TimeSpan[] {

@@ -10,7 +10,8 @@ import { buildEpub, type EpubSpec } from '@test/fixtures/epub'
 import { markersFor, narratedBook } from '@test/fixtures/narrated'
 import { sendJson, startStandIn } from '@test/support/standIn'
 import { jobOf } from '../device/jobs'
-import { markerAtTime } from '../markers/findMarker'
+import { markerAtTime, markersNear } from '../markers/findMarker'
+import { replaceMarkersBetween } from '../markers/markerStore'
 import { timeOfPassage } from '../timeOfPassage'
 import { importMarkerFile } from './markerFile'
 import { startReadAlong } from './startReadAlong'
@@ -144,6 +145,22 @@ test.each<[string, Parameters<typeof startStandIn>[0]]>([
     expect(Math.abs(time.ms - 15_000)).toBeLessThan(200)
   }),
 )
+
+test('text past the recording’s end plays from the last marker, and never from the start', async () => {
+  const longer = narratedBook([10, 10, 10])
+  const id = await bookWith(longer)
+  const markers = await markersFor(longer, 1000)
+  expect(await timeOfPassage(id, markers[25].cfi)).toBeUndefined()
+
+  await replaceMarkersBetween(
+    id,
+    companions.get(id).epubPath,
+    { startMs: 0, endMs: 20_000 },
+    markers.slice(0, 20),
+  )
+  expect(await timeOfPassage(id, markers[25].cfi)).toEqual({ ms: 19_000, isEstimate: false })
+  expect((await markersNear(id, 20_000, 1, 1)).isCovered).toBe(true)
+})
 
 test('a lookup is pending until it is answered, and never replaces a file that came first', () => {
   let answer: () => void
