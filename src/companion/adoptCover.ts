@@ -1,23 +1,26 @@
 import type { Epub } from '@/epub/openEpub'
-import { imageTypeOf } from '@/importing/imageType'
-import { MAX_COVER_BYTES } from '@/importing/limits'
+import { coverOfEpub } from '@/importing/epubFacts'
 import { removeUnlessCover, saveCover } from '@/importing/saveCover'
 import { books } from '@/library/books'
-import { folderOf } from '@/library/model'
+import { folderOf, type Book } from '@/library/model'
 import { files } from '@/platform/files'
 
-/** Gives a book with no cover the EPUB's, if that is a picture that the library can show. */
+const hasOwnCover = ({ coverPath, epubCoverPath }: Book) =>
+  !!coverPath && coverPath !== epubCoverPath
+
+/** Gives a book with no cover of its own the EPUB's, in place of an earlier EPUB's. */
 export async function adoptCover(bookId: string, epub: Epub) {
-  if (!epub.cover || books.get(bookId)?.coverPath) return
-  if ((epub.sizeOf(epub.cover) ?? 0) > MAX_COVER_BYTES) return
-  const bytes = await epub.readBytes(epub.cover)
-  if (!imageTypeOf(bytes)) return
-  const coverPath = await saveCover(bookId, bytes)
+  const before = books.get(bookId)
+  if (!before || hasOwnCover(before)) return
+  const bytes = await coverOfEpub(epub)
+  const coverPath = bytes && (await saveCover(bookId, bytes))
   const book = books.get(bookId)
   try {
-    if (book && !book.coverPath) await books.save({ ...book, coverPath })
+    if (book && !hasOwnCover(book) && coverPath !== book.coverPath) {
+      await books.save({ ...book, coverPath, epubCoverPath: coverPath })
+    }
   } finally {
-    await removeUnlessCover(bookId, coverPath)
+    for (const path of [before.coverPath, coverPath]) await removeUnlessCover(bookId, path)
   }
 }
 

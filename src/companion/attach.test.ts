@@ -82,9 +82,24 @@ test('an attached EPUB is kept without its audio, announced, and lends its cover
   expect(announced.mock.calls).toEqual([[{ bookId: app.bookId }]])
   const { coverPath } = app.books.all()[0]
   expect([...app.files.stored.get(coverPath!)!]).toEqual([...PNG])
+})
 
+test('a lent cover goes with its EPUB, and one that the user chose stays', async () => {
+  const app = await launch()
+  const covers = () => [...app.files.stored].filter(([path]) => path.includes('/cover-'))
+  const lastBytes = () => covers().map(([, bytes]) => bytes.at(-1))
+  await app.attach(NEW)
   await app.attach({ cover: Uint8Array.of(...PNG, 1) })
-  expect(app.books.all()[0].coverPath).toBe(coverPath)
+  expect(lastBytes()).toEqual([1])
+  expect(app.books.all()[0].coverPath).toBe(covers()[0][0])
+  await app.attach(OLD)
+  expect([lastBytes(), app.books.all()[0].coverPath]).toEqual([[], undefined])
+
+  await app.attach(NEW)
+  const cover = Uint8Array.of(...PNG, 2)
+  await require('@/library/editBook').editBook(app.bookId, { title: 'Mine', author: '', cover })
+  await app.attach(NEW)
+  expect(lastBytes()).toEqual([2])
 })
 
 test('a cover that is no picture is passed over', async () => {

@@ -5,6 +5,8 @@ export const BookSchema = v.object({
   title: v.string(),
   author: v.string(),
   coverPath: v.optional(v.string()),
+  /** The cover last taken from an EPUB. While it is the book's, the next EPUB's replaces it. */
+  epubCoverPath: v.optional(v.string()),
   source: v.picklist(['local', 'server']),
   audioFormat: v.picklist(['m4b', 'mp3']),
   /** Absent while a server's book is only streamed. */
