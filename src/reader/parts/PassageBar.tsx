@@ -2,7 +2,8 @@ import { setStringAsync } from 'expo-clipboard'
 import { StyleSheet } from 'react-native'
 import { startCard } from '@/flashcards/capture'
 import { inBackground } from '@/lib/failure'
-import { startNote } from '@/notes/capture'
+import { editNote, startNote } from '@/notes/capture'
+import { noteOnPassage } from '@/notes/noteOnPassage'
 import { usePassageActions } from '@/readalong/usePassageActions'
 import { Icon } from '@/ui/Icon'
 import { Pinned, Text } from '@/ui/Text'
@@ -33,7 +34,11 @@ const studyActions = (bookId: string): PassageAction[] => [
 ]
 
 export function PassageBar({ reader, passage }: { reader: Reader; passage: Passage }) {
-  const actions = [...usePassageActions(reader.bookId), ...studyActions(reader.bookId)]
+  const { bookId } = reader
+  const note = noteOnPassage(bookId, passage.cfi)
+  const actions = [...usePassageActions(bookId), ...studyActions(bookId)]
+  if (note)
+    actions.unshift({ label: 'Open note', icon: 'sticky-note-2', run: () => editNote(note) })
   return (
     <FloatingPill role="toolbar" aria-label="Passage" style={styles.bar}>
       {actions.map(({ label, icon, run }) => (
