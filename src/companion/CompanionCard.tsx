@@ -1,4 +1,5 @@
 import { router } from 'expo-router'
+import { useState } from 'react'
 import { View } from 'react-native'
 import { routes } from '@/lib/routes'
 import type { Book } from '@/library/model'
@@ -7,6 +8,7 @@ import { useCollection } from '@/storage/useCollection'
 import { Button } from '@/ui/Button'
 import { Card } from '@/ui/Card'
 import { confirm } from '@/ui/confirm'
+import { IconButton } from '@/ui/IconButton'
 import { Notice } from '@/ui/Notice'
 import { Pill } from '@/ui/Pill'
 import { Text } from '@/ui/Text'
@@ -34,11 +36,15 @@ function StatusPill({ companion }: { companion?: Companion }) {
 }
 
 export function CompanionCard({ book }: { book: Book }) {
+  const isLoaded = useCollection(companions) !== undefined
+  return isLoaded && <LoadedCard book={book} companion={companions.get(book.id)} />
+}
+
+function LoadedCard({ book, companion }: { book: Book; companion?: Companion }) {
   const styles = useStyles()
-  const all = useCollection(companions)
-  const action = useAction((work: (bookId: string) => Promise<unknown>) => work(book.id))
-  if (!all) return null
-  const companion = companions.get(book.id)
+  const isAligned = companion?.alignmentStatus === 'aligned'
+  // An aligned book needs none of the actions, and they would push its chapters off the screen.
+  const [isUnfolded, setIsUnfolded] = useState(!isAligned)
 
   return (
     <Card role="group" aria-label="Companion text">
@@ -47,6 +53,17 @@ export function CompanionCard({ book }: { book: Book }) {
           Companion text
         </Text>
         <StatusPill companion={companion} />
+        {isAligned && (
+          <IconButton
+            bare
+            icon={isUnfolded ? 'expand-less' : 'expand-more'}
+            color="secondary"
+            label="Companion text’s actions"
+            aria-expanded={isUnfolded}
+            style={styles.fold}
+            onPress={() => setIsUnfolded(!isUnfolded)}
+          />
+        )}
       </View>
       {companion ? (
         <Text numberOfLines={2}>{companion.title || 'Untitled EPUB'}</Text>
@@ -55,6 +72,16 @@ export function CompanionCard({ book }: { book: Book }) {
           Add this book’s EPUB to read along with the narrator.
         </Text>
       )}
+      {(isUnfolded || !isAligned) && <Actions book={book} companion={companion} />}
+    </Card>
+  )
+}
+
+function Actions({ book, companion }: { book: Book; companion?: Companion }) {
+  const styles = useStyles()
+  const action = useAction((work: (bookId: string) => Promise<unknown>) => work(book.id))
+  return (
+    <>
       <ReadAlongStatus book={book} />
       {action.failure && (
         <Notice message={action.failure.message} detail={action.failure.detail}>
@@ -90,13 +117,14 @@ export function CompanionCard({ book }: { book: Book }) {
           style={styles.action}
         />
       </View>
-    </Card>
+    </>
   )
 }
 
 const useStyles = themedStyles(() => ({
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   overline: { flexGrow: 1, flexShrink: 1 },
+  fold: { margin: -space.md, marginLeft: -space.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   action: { flexGrow: 1 },
 }))
