@@ -15,13 +15,16 @@ import type { Book } from './model'
 
 async function deleteOnceConfirmed(book: Book, onDelete?: () => void) {
   await Promise.all([notes.load(), flashcards.load()])
-  const count = (records: readonly { bookId: string }[], noun: string) =>
-    formatCount(records.filter(({ bookId }) => bookId === book.id).length, noun)
-  const study = `${count(notes.all(), 'note')} and ${count(flashcards.all(), 'flashcard')}`
+  const counted = (records: readonly { bookId: string }[], noun: string) => {
+    const { length } = records.filter(({ bookId }) => bookId === book.id)
+    return length > 0 ? [formatCount(length, noun)] : []
+  }
+  const study = [...counted(notes.all(), 'note'), ...counted(flashcards.all(), 'flashcard')]
+  const lost = ['Its audio', 'text', 'read-along markers', ...study].join(', ')
   const kept = book.source === 'server' ? 'The server’s copy stays.' : 'Your original files stay.'
   const agreed = await confirm({
     title: `Delete “${book.title}”?`,
-    detail: `Its audio, text, read-along markers, your place, ${study} go with it. ${kept}`,
+    detail: `${lost} and your place go with it. ${kept}`,
     action: 'Delete',
     danger: true,
   })

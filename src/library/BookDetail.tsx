@@ -43,7 +43,8 @@ export function BookDetail({ book, inPane }: { book: Book; inPane?: boolean }) {
   function playChapter(index: number) {
     haptics.light()
     // The chapter being heard goes on from the listener's place.
-    const atMs = index === currentIndex ? undefined : chapters[index].startMs
+    const goesOn = index === currentIndex && positionMs < book.durationMs
+    const atMs = goesOn ? undefined : chapters[index].startMs
     inBackground(player.open(book.id, { play: true, atMs }))
     router.push(routes.player)
   }

@@ -41,7 +41,7 @@ export const BookTile = memo(function BookTile({ book, size, current, onOpen, on
         style={styles.tile}
       >
         <View style={[styles.cover, current && { boxShadow: `0 0 0 2px ${colors.accent}` }]}>
-          <BookCover book={book} size={size} clearsCorner />
+          <BookCover book={book} size={size} clears={finished ? 'corners' : 'corner'} />
         </View>
         {finished && (
           <View style={[styles.tick, { backgroundColor: colors.success }]}>

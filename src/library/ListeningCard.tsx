@@ -44,7 +44,7 @@ export function ListeningCard({ book }: { book: Book }) {
           icon="menu-book"
           disabled={!hasText}
           style={styles.tile}
-          onPress={() => router.push(routes.reader(book.id))}
+          onPress={() => router.push(routes.reader(book.id, { follow: playing }))}
         />
         <ActionTile
           title="Notes"

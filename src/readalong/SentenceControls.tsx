@@ -4,6 +4,8 @@ import { AlignmentProgress } from '@/alignment/device/AlignmentProgress'
 import { useAlignmentJob } from '@/alignment/device/useAlignmentJob'
 import { inBackground } from '@/lib/failure'
 import { routes } from '@/lib/routes'
+import { useStore } from '@/lib/useStore'
+import { player } from '@/player/player'
 import { Icon } from '@/ui/Icon'
 import { IconButton } from '@/ui/IconButton'
 import { Text } from '@/ui/Text'
@@ -23,6 +25,7 @@ export function SentenceControls({ narration }: { narration: Narration }) {
   const { bookId, isExact } = narration
   // The progress stands in for the notice, which keeps the bar low on a small phone.
   const isAligning = useAlignmentJob(bookId) !== undefined
+  const isLoaded = useStore(player.state, (now) => now?.book.id === bookId)
   return (
     <View style={styles.controls}>
       <AlignmentProgress bookId={bookId} compact />
@@ -42,7 +45,7 @@ export function SentenceControls({ narration }: { narration: Narration }) {
               key={step}
               bare
               {...button}
-              disabled={!isExact}
+              disabled={!isExact || !isLoaded}
               onPress={() => inBackground(stepSentence(bookId, step))}
             />
           ))}

@@ -10,6 +10,7 @@ import { faces } from './typography'
 const HUES =
   '#356b78 #a8482b #6f6a35 #46508c #7a3a56 #2f6b50 #8a6a2f #5e4a8c #2f5a6b #3f6b4a'.split(' ')
 const SMALLEST_TITLED_DP = 72
+const CORNER_DP = 22
 
 /** The same hue for the same seed, such as a book's id. */
 export const hueOf = (seed: string) =>
@@ -22,11 +23,11 @@ export interface CoverProps {
   /** Null while the picture's address is being found. Without one, the title is typeset. */
   source?: { uri: string; headers?: Record<string, string> } | null
   round?: boolean
-  /** Typesets the title at the top, clear of a button in the bottom corner. */
-  clearsCorner?: boolean
+  /** Typesets the title at the top, clear of what lies in the bottom right corner, or in both. */
+  clears?: 'corner' | 'corners'
 }
 
-export function Cover({ title, hue, size, source, round, clearsCorner }: CoverProps) {
+export function Cover({ title, hue, size, source, round, clears }: CoverProps) {
   const [brokenUri, setBrokenUri] = useState<string>()
   const borderRadius = round ? radius.pill : radius.cover
   return (
@@ -50,13 +51,13 @@ export function Cover({ title, hue, size, source, round, clearsCorner }: CoverPr
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        source !== null && <Typeset title={title} size={size} atTop={clearsCorner} />
+        source !== null && <Typeset title={title} size={size} clears={clears} />
       )}
     </View>
   )
 }
 
-function Typeset({ title, size, atTop }: { title: string; size: number; atTop?: boolean }) {
+function Typeset({ title, size, clears }: Pick<CoverProps, 'title' | 'size' | 'clears'>) {
   const initial = [...title.trim()][0]?.toUpperCase()
   if (size < SMALLEST_TITLED_DP) {
     return (
@@ -86,11 +87,12 @@ function Typeset({ title, size, atTop }: { title: string; size: number; atTop?: 
       </Svg>
       <Text
         allowFontScaling={false}
-        numberOfLines={atTop ? 3 : 4}
+        numberOfLines={clears ? 3 : 4}
         style={[
           styles.ink,
           styles.title,
-          atTop ? { top: 0 } : { bottom: 0 },
+          clears ? { top: 0 } : { bottom: 0 },
+          clears === 'corners' && { right: CORNER_DP },
           { fontSize, lineHeight: fontSize * 1.2, margin: inset },
         ]}
       >

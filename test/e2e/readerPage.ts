@@ -60,6 +60,7 @@ async function findWords(page: Page, words: string, selects = false) {
     ([words, selects]) => {
       for (const frame of document.querySelectorAll('iframe')) {
         const inner = frame.contentDocument
+        if (!inner?.body) continue
         const walker = inner.createTreeWalker(inner.body, NodeFilter.SHOW_TEXT)
         for (let node = walker.nextNode(); node; node = walker.nextNode()) {
           const index = node.nodeValue.indexOf(words)

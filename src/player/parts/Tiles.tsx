@@ -2,6 +2,8 @@ import { router } from 'expo-router'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { companions } from '@/companion/companions'
+import { pickAndAttach } from '@/companion/pickAndAttach'
+import { inBackground } from '@/lib/failure'
 import { routes } from '@/lib/routes'
 import { noteThisMoment } from '@/notes/capture'
 import { useRecord } from '@/storage/useCollection'
@@ -29,11 +31,13 @@ export function Tiles({ book, chapters, readAlong }: LoadedBook & { readAlong?: 
   const close = () => setSheet(undefined)
   const hasText = useRecord(companions, book.id) !== undefined
 
+  const follow = () => router.navigate(routes.reader(book.id, { follow: true }))
+  const attach = () => inBackground(pickAndAttach(book.id).then((done) => done && follow()))
   function openReader() {
-    if (hasText) return router.navigate(routes.reader(book.id, { follow: true }))
+    if (hasText) return follow()
     showToast({
       message: 'Reading along needs the book’s EPUB',
-      action: { title: 'Attach', onPress: () => router.navigate(routes.book(book.id)) },
+      action: { title: 'Attach', onPress: attach },
     })
   }
 

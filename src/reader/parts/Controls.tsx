@@ -7,6 +7,7 @@ import { useIsBesidePlayer } from '@/readalong/BesidePlayer'
 import { SentenceControls } from '@/readalong/SentenceControls'
 import type { Narration } from '@/readalong/useNarration'
 import { themedStyles } from '@/ui/theme'
+import { shownToast } from '@/ui/toast'
 import { COLUMN_DP, space, TARGET_DP } from '@/ui/tokens'
 import type { Reader, ShownBook } from '../createReader'
 import { passageChosen } from '../messages'
@@ -31,7 +32,11 @@ export function Controls({ reader, book, narration, visible }: Props) {
   const styles = useStyles()
   const { top, bottom } = useSafeAreaInsets()
   const [passage, setPassage] = useState<(Passage & { isLow: boolean }) | null>(null)
-  useMessage(reader, passageChosen, setPassage)
+  useMessage(reader, passageChosen, (chosen) => {
+    // A toast would lie over the passage's bar, with its Undo on top of Note.
+    if (chosen) shownToast.set(undefined)
+    setPassage(chosen)
+  })
   const isBesidePlayer = useIsBesidePlayer(reader.bookId)
   const isShort = useWindowDimensions().height < SHORT_SCREEN_DP
   const passageBar = passage && <PassageBar reader={reader} passage={passage} />
