@@ -76,7 +76,9 @@ test('a book is edited, and deleted with all that is its own and nothing else', 
 
   await button(page, /^<b>Renamed/).click({ delay: 700 })
   await button(page, 'Delete').click()
-  await expect(page.getByRole('alertdialog')).toContainText('1 note and 0 flashcards go with it')
+  await expect(page.getByRole('alertdialog')).toContainText(
+    'markers, 1 note and your place go with it',
+  )
   await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click()
   await expect(shown(page, 'Book deleted')).toBeVisible()
   await expect(page.getByRole('region', { name: 'Mini player' })).toHaveCount(0)
