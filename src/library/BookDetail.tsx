@@ -30,7 +30,7 @@ import type { Book } from './model'
 import { useListening } from './useListening'
 
 export function BookDetail({ book, inPane }: { book: Book; inPane?: boolean }) {
-  const { margin } = useLayout()
+  const { margin, isShort } = useLayout()
   const { bottom } = useSafeAreaInsets()
   const [acting, setActing] = useState(false)
   const contents = useLoad(book.audioHash, () => readContents(book.id))
@@ -52,7 +52,7 @@ export function BookDetail({ book, inPane }: { book: Book; inPane?: boolean }) {
   const top = (
     <View style={[styles.column, styles.top]}>
       <View style={styles.identity}>
-        <BookCover book={book} size={172} />
+        <BookCover book={book} size={isShort ? 96 : 172} />
         <Text variant="title" centered style={styles.title}>
           {book.title}
         </Text>

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Button } from '@/ui/Button'
 import { IconButton } from '@/ui/IconButton'
+import { useLayout } from '@/ui/layout'
 import { Notice } from '@/ui/Notice'
 import { Pinned, Text } from '@/ui/Text'
 import { useColors } from '@/ui/theme'
@@ -34,6 +35,7 @@ export function PlayerPanel({ leading, readAlong }: Props) {
   const chapters = usePlayer('chapters')
   const failure = usePlayer('failure')
   const insets = useSafeAreaInsets()
+  const { isShort } = useLayout()
   const { page } = useColors()
   const [width, setWidth] = useState(PANEL_DP)
   const [showsPlaces, setShowsPlaces] = useState(false)
@@ -65,7 +67,7 @@ export function PlayerPanel({ leading, readAlong }: Props) {
           <IconButton icon="history" label="Recent places" onPress={() => setShowsPlaces(true)} />
         </View>
         <BookLine durationMs={book.durationMs} />
-        <CoverStage book={book} />
+        {isShort ? <View style={styles.spare} /> : <CoverStage book={book} />}
         {failure && (
           <View style={styles.failure}>
             <Notice message={`${failure.message}. Your place is kept.`} detail={failure.detail}>
@@ -101,6 +103,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingVertical: space.md,
   },
+  spare: { flex: 1 },
   names: { flex: 1 },
   failure: { marginTop: space.md },
 })

@@ -1,11 +1,12 @@
 import { useState } from 'react'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { CompactTransport } from '@/player/CompactTransport'
 import { BackToNarration } from '@/readalong/BackToNarration'
 import { useIsBesidePlayer } from '@/readalong/BesidePlayer'
 import { SentenceControls } from '@/readalong/SentenceControls'
 import type { Narration } from '@/readalong/useNarration'
+import { useLayout } from '@/ui/layout'
 import { themedStyles } from '@/ui/theme'
 import { shownToast } from '@/ui/toast'
 import { COLUMN_DP, space, TARGET_DP } from '@/ui/tokens'
@@ -16,9 +17,6 @@ import { PassageBar } from './PassageBar'
 import { PositionBar } from './PositionBar'
 import { useMessage } from './useMessage'
 import { WayBack } from './WayBack'
-
-/** A phone on its side has no height to spare. */
-const SHORT_SCREEN_DP = 480
 
 interface Props {
   reader: Reader
@@ -38,7 +36,7 @@ export function Controls({ reader, book, narration, visible }: Props) {
     setPassage(chosen)
   })
   const isBesidePlayer = useIsBesidePlayer(reader.bookId)
-  const isShort = useWindowDimensions().height < SHORT_SCREEN_DP
+  const { isShort } = useLayout()
   const passageBar = passage && <PassageBar reader={reader} passage={passage} />
   return (
     <View style={[styles.layer, { top: top + TARGET_DP }]}>
