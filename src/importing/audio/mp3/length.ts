@@ -17,8 +17,11 @@ export interface Stream {
   end: number
 }
 
+/** Told where and when a whole frame starts. */
+type FrameVisitor = (offset: number, ms: number) => void
+
 /** Counts every frame. This is the hot loop of a VBR file without a header. */
-async function walk(source: ByteSource, { start, end }: Stream) {
+export async function walk(source: ByteSource, { start, end }: Stream, visit?: FrameVisitor) {
   let durationMs = 0
   let at = start
   // By the second and third bytes of a header, which decide its size and length.
@@ -36,6 +39,7 @@ async function walk(source: ByteSource, { start, end }: Stream) {
       if (!frame) break
       isCut = offset + frame.size > length
       if (isCut) break
+      visit?.(at + offset, durationMs)
       offset += frame.size
       durationMs += (frame.samples * 1000) / frame.sampleRate
     }

@@ -3,7 +3,7 @@ import type { Frame } from './frames'
 
 const HAS = { frames: 1, bytes: 2, contents: 4, quality: 8 }
 const DECODER_DELAY_SAMPLES = 529
-const VBRI_AT = 36
+export const VBRI_AT = 36
 
 /** What the encoder wrote into a first frame that holds no audio. */
 export interface VbrHeader {
