@@ -59,6 +59,8 @@ export const files: FileStore = {
   },
   readText: async (path) => settled(path).text(),
   write: (path, data) => inTurn(() => writing(() => replace(path, data))),
+  move: (from, to) =>
+    inTurn(async () => settled(from).moveSync(storedFileAt(to), { overwrite: true })),
   exists: async (path) => settled(path).exists || new Directory(Paths.document, path).exists,
   async list(path) {
     const folder = new Directory(Paths.document, path)

@@ -10,6 +10,8 @@ export interface FileStore {
   readText(path: string): Promise<string>
   /** Replaces the file whole, or leaves the old one. */
   write(path: string, data: string | Uint8Array): Promise<void>
+  /** Takes the place of any file at `to`, in a folder that exists. A kill may leave none there. */
+  move(from: string, to: string): Promise<void>
   exists(path: string): Promise<boolean>
   /** The names in a folder; none when it is missing. */
   list(path: string): Promise<string[]>

@@ -84,6 +84,12 @@ export const files: FileStore = {
   },
   readText: async (path) => (await fileAt(path)).text(),
   write: (path, data) => inTurn(() => writing(replace(path, data))),
+  move: (from, to) =>
+    inTurn(async () => {
+      const { folder, name } = await placeOf(to)
+      await ((await handleAt(from)) as MovableHandle).move(folder, name)
+      for (const path of [from, to]) forgetAddressesUnder(path)
+    }),
   exists: (path) =>
     unlessMissing(
       handleAt(path).then(

@@ -20,6 +20,7 @@ export function createMemoryFiles(stored = new Map<string, Buffer>()) {
     },
     readText: async (path) => bytesAt(path).toString(),
     write: async (path, data) => void stored.set(path, Buffer.from(data)),
+    move: async (from, to) => void stored.set(to, bytesAt(from)).delete(from),
     exists: async (path) => under(path).length > 0,
     list: async (path) => [
       ...new Set(under(path).map((name) => name.slice(path.length + 1).split('/')[0])),

@@ -39,6 +39,12 @@ export const FILES_CONTRACT: Record<string, (files: FileStore) => Promise<void>>
     await files.write('text/bytes', Uint8Array.of(0, 104, 105, 0).subarray(1, 3))
     same(await files.readText('text/bytes'), 'hi')
   },
+  async 'a moved file takes the place of another'(files) {
+    await files.write('moving/a', 'the old text')
+    await files.write('moving/b', 'new')
+    await files.move('moving/b', 'moving/a')
+    same([await files.list('moving'), await files.readText('moving/a')], [['a'], 'new'])
+  },
   async 'a folder goes with all that it holds, and spares one whose name starts the same'(files) {
     for (const path of ['gone/a/b', 'gone/c', 'gone-not/d']) await files.write(path, 'x')
     same((await files.list('gone')).sort(), ['a', 'c'])
