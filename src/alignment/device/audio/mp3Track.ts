@@ -1,7 +1,6 @@
 import { findFrame, frameAt, MAX_FRAME_BYTES, msOfFrame } from '@/importing/audio/mp3/frames'
+import { findStream } from '@/importing/audio/mp3/findStream'
 import { measureConstant, type Stream } from '@/importing/audio/mp3/length'
-import { readLeadingTags } from '@/importing/audio/mp3/readMp3'
-import { readTrailingTags } from '@/importing/audio/mp3/trailingTags'
 import { readVbrHeader } from '@/importing/audio/mp3/vbrHeader'
 import type { ByteSource } from '@/lib/bytes'
 import { Failure } from '@/lib/failure'
@@ -23,11 +22,9 @@ interface Place {
 }
 
 async function openStream(source: ByteSource) {
-  const leading = await readLeadingTags(source)
-  const { end } = await readTrailingTags(source, leading.end)
-  const found = await findFrame(source, leading.end, end)
+  const found = await findStream(source)
   if (!found) throw new Failure('it holds no MP3 audio')
-  const { frame: first, offset } = found
+  const { first, start: offset, end } = found
   const header = readVbrHeader(await source.read(offset, first.size), first)
   const stream: Stream = { first, start: header ? offset + first.size : offset, end }
   return { stream, leadInMs: ((header?.leadInSamples ?? 0) * 1000) / first.sampleRate }
