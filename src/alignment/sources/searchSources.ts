@@ -1,4 +1,5 @@
 import { withEpub, type Companion } from '@/companion/companions'
+import { originalSizeOf } from '@/importing/audio/mp3/seekTag'
 import { withSource } from '@/lib/bytes'
 import { Failure } from '@/lib/failure'
 import { books, readContents } from '@/library/books'
@@ -23,7 +24,7 @@ async function readBookAudio(bookId: string): Promise<BookAudio[]> {
   const audio: BookAudio[] = []
   for (const [index, { name, path }] of contents.files.entries()) {
     const isHere = book && !isStreamed(book)
-    const size = isHere ? await withSource(files.open(path), async ({ size }) => size) : undefined
+    const size = isHere ? await withSource(files.open(path), originalSizeOf) : undefined
     audio.push({ ...spans[index], name, size })
   }
   return audio
