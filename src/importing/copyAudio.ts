@@ -4,6 +4,7 @@ import { files } from '@/platform/files'
 import type { PickedFile } from '@/platform/picking.types'
 import { createAudioHasher, HASH_BLOCK_BYTES } from './audioHash'
 import { stopIfCancelled, type Watcher } from './cancel'
+import { writeSeekTag } from './seekable'
 
 export interface Copy {
   picked: PickedFile
@@ -31,6 +32,7 @@ export async function copyAudio(copies: readonly Copy[], { signal, onProgress }:
 
   async function pump(picked: PickedFile, source: ByteSource, sink?: ByteSink) {
     if (picked.size > 0 && source.size !== picked.size) throw changed(picked)
+    if (sink) await writeSeekTag(source, sink, signal)
     let block = await source.read(0, HASH_BLOCK_BYTES)
     let spare: Uint8Array | undefined
     for (let offset = 0; offset < source.size;) {
