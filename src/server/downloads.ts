@@ -1,5 +1,6 @@
 import * as v from 'valibot'
 import { createAudioHasher } from '@/importing/audioHash'
+import { makeSeekable } from '@/importing/seekable'
 import { withSink } from '@/lib/bytes'
 import { asFailure, Failure } from '@/lib/failure'
 import { formatBytes } from '@/lib/format'
@@ -67,6 +68,7 @@ async function fetchAudio(
       }),
     )
     await hasher.endFile()
+    await makeSeekable(contents.files[index].path, signal)
   }
   return hasher.finish()
 }
