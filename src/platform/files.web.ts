@@ -39,7 +39,7 @@ async function handleAt(path: string, create = false) {
   return folder.getFileHandle(name, { create })
 }
 
-const fileAt = async (path: string) => (await handleAt(path)).getFile()
+export const fileAt = async (path: string) => (await handleAt(path)).getFile()
 
 const inTurn = createQueue()
 let persistence: Promise<unknown> | undefined

@@ -1,13 +1,15 @@
+import { mp4HeadFor } from '@/importing/audio/mp3/mp4Head'
 import { Failure } from '@/lib/failure'
 import { isStreamed, type AudioFile, type Book, type BookContents } from '@/library/model'
 import type { AudioAddress } from '@/platform/audio.types'
+import { audioUriOf } from '@/platform/audioUri'
 import { files } from '@/platform/files'
 import { openStream, type Stream } from '@/server/stream'
 import type { DeckOptions } from './deck'
 
 async function localAddress({ path, name }: AudioFile) {
   if (!(await files.exists(path))) throw new Failure('An audio file of this book is missing', name)
-  return { uri: await files.uriOf(path) }
+  return { uri: await audioUriOf(path, mp4HeadFor) }
 }
 
 /** Finds the next file while this one plays, which shortens the gap between them. */

@@ -2,12 +2,12 @@ import { findFrame, frameAt, MAX_FRAME_BYTES, msOfFrame } from '@/importing/audi
 import { findStream } from '@/importing/audio/mp3/findStream'
 import { measureConstant, type Stream } from '@/importing/audio/mp3/length'
 import { readVbrHeader } from '@/importing/audio/mp3/vbrHeader'
-import type { ByteSource } from '@/lib/bytes'
+import { joinBytes, type ByteSource } from '@/lib/bytes'
 import { Failure } from '@/lib/failure'
 import { clamp, lastIndexWhere } from '@/lib/numbers'
 import type { TimeSpan } from '../../markers/model'
 import { MAX_READ_BYTES } from '../protocol'
-import { joinBytes, type Track } from './track'
+import type { Track } from './track'
 
 const LANDMARK_EVERY_MS = 60_000
 /** The next cut usually starts a little before the end of this one. */

@@ -1,11 +1,11 @@
 import { bytesOf, named } from '@/importing/audio/mp4/boxes'
 import { readMovie } from '@/importing/audio/mp4/readMp4'
-import type { ByteSource } from '@/lib/bytes'
+import { joinBytes, type ByteSource } from '@/lib/bytes'
 import { Failure } from '@/lib/failure'
 import { readClockLead } from './mp4Clock'
 import { fragmentedPackets } from './mp4Fragments'
 import { indexedPackets, type Packet } from './mp4Packets'
-import { joinBytes, type Track } from './track'
+import type { Track } from './track'
 import { writeMp4 } from './writeMp4'
 
 /** Half a minute of AAC holds about 1 MiB at most, and of lossless audio about 10. */

@@ -10,13 +10,3 @@ export interface Track {
   /** The packets that overlap the span, as far as the file has them. */
   cut(span: TimeSpan): Promise<Clip | undefined>
 }
-
-export function joinBytes(pieces: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
-  const joined = new Uint8Array(pieces.reduce((sum, piece) => sum + piece.length, 0))
-  let offset = 0
-  for (const piece of pieces) {
-    joined.set(piece, offset)
-    offset += piece.length
-  }
-  return joined
-}

@@ -18,7 +18,7 @@ export interface Stream {
 }
 
 /** Told where and when a whole frame starts. */
-type FrameVisitor = (offset: number, ms: number) => void
+type FrameVisitor = (offset: number, ms: number, frame: Frame) => void
 
 /** Counts every frame. This is the hot loop of a VBR file without a header. */
 export async function walk(source: ByteSource, { start, end }: Stream, visit?: FrameVisitor) {
@@ -39,7 +39,7 @@ export async function walk(source: ByteSource, { start, end }: Stream, visit?: F
       if (!frame) break
       isCut = offset + frame.size > length
       if (isCut) break
-      visit?.(at + offset, durationMs)
+      visit?.(at + offset, durationMs, frame)
       offset += frame.size
       durationMs += (frame.samples * 1000) / frame.sampleRate
     }

@@ -1,8 +1,7 @@
 import type { ByteSource } from '@/lib/bytes'
-import { charsAt } from '../binary'
 import { msOfFrame } from './frames'
-import { measureConstant, walk, type Stream } from './length'
-import { readVbrHeader, VBRI_AT } from './vbrHeader'
+import { walk, type Stream } from './length'
+import { variableRateAudio } from './variableRate'
 
 /** A player interpolates between two points, which puts it off by less than this. */
 const POINT_EVERY_MS = 250
@@ -17,13 +16,6 @@ export interface SeekTable {
   offsets: number[]
   timesMs: number[]
   durationMs: number
-}
-
-/** Media3 skips a header only at these exact places, and plays any other first frame as audio. */
-function headerNameOf(bytes: Uint8Array, bodyAt: number) {
-  const name = charsAt(bytes, bodyAt, 4)
-  if (name === 'Xing' || name === 'Info') return name
-  return charsAt(bytes, VBRI_AT, 4) === 'VBRI' ? 'VBRI' : undefined
 }
 
 const everyOther = (values: number[]) => values.filter((_, index) => index % 2 === 0)
@@ -61,17 +53,9 @@ export async function readSeekTable(
   stream: Stream,
   maxPoints = MAX_POINTS,
 ): Promise<SeekTable | undefined> {
-  const { first, start, end } = stream
-  const lead = await source.read(start, first.size)
-  const header = headerNameOf(lead, first.bodyAt)
-  // "Info" is an encoder's word for a constant bit rate. It holds unless files were joined.
-  const surplus = end - start - (readVbrHeader(lead, first)?.bytes ?? NaN)
-  if (header === 'Info' && surplus <= first.size) return undefined
-  // Media3 seeks by a header if there is one, and else by the first frame's stated bit rate.
-  if (!header && (await measureConstant(source, stream))?.frameSize === first.meanSize) {
-    return undefined
-  }
-  const audio = header ? { ...stream, start: start + first.size } : stream
+  const audio = await variableRateAudio(source, stream)
+  if (!audio) return undefined
+  const hasHeader = audio.start > stream.start
   const table = await walkForTable(source, audio, maxPoints)
-  return table.offsets.length < 2 || (!header && isConstant(table, audio)) ? undefined : table
+  return table.offsets.length < 2 || (!hasHeader && isConstant(table, audio)) ? undefined : table
 }

@@ -1,14 +1,12 @@
 import type { ByteSource } from '@/lib/bytes'
 import { buffered, charsAt, viewOf } from '../binary'
-import { MP4_START } from '../readAudioFile'
-import { findStream } from './findStream'
 import { listFrames, openTagBody, readId3Header } from './id3Frames'
 import { readSeekTable, type SeekTable } from './seekTable'
+import { findMp3Stream } from './variableRate'
 
 const OWNER = 'Margent original\0'
 const HEADER_BYTES = 10
 const TABLE_HEADER_BYTES = 10
-const MAX_JUNK_BYTES = 4 * 1024 * 1024
 /** A tag's size has 28 bits. */
 const MAX_TAG_BYTES = 2 ** 28 - 1
 const MAX_BASE_STEP = 2 ** 24 - 1
@@ -59,8 +57,7 @@ export function encodeSeekTable({ framesBetween, offsets, timesMs }: SeekTable) 
  */
 export async function seekTagFor(file: ByteSource): Promise<Uint8Array[]> {
   const source = buffered(file)
-  if (MP4_START.test(charsAt(await source.read(0, 8), 0, 8))) return []
-  const stream = await findStream(source, MAX_JUNK_BYTES)
+  const stream = await findMp3Stream(source)
   const table = stream && (await readSeekTable(source, stream))
   if (!table) return []
   const body = encodeSeekTable(table)
