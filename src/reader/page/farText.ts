@@ -21,9 +21,11 @@ export const isSetAside = (node: Node) => !!elementAt(node)?.closest('[data-far]
 function isDivisible(parent: Element) {
   const displayOf = (element: Element) => getComputedStyle(element).display
   if (parent.localName === 'ol' || !/^(block|flow-root)$/.test(displayOf(parent))) return false
+  // Asking for the style of a block that is set aside would compute it afresh.
+  const isBlock = (child: Element) =>
+    child.hasAttribute('data-far') || !displayOf(child).startsWith('inline')
   return [...parent.childNodes].every(
-    (node) =>
-      (isElement(node) && !displayOf(node).startsWith('inline')) || !node.textContent?.trim(),
+    (node) => (isElement(node) && isBlock(node)) || !node.textContent?.trim(),
   )
 }
 
