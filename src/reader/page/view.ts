@@ -136,10 +136,19 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
   function restoreFarText(side: Side, isAll = false) {
     if (!farText.hasOn(side)) return 0
     const before = scroller.offset()
-    keepingPlace(() => {
+    const restore = () => {
       farText.restore(side, isAll)
-      layOutAll()
-    })
+      strip
+        .frames()
+        .at(side === 'ahead' ? -1 : 0)
+        ?.measure(geometry)
+    }
+    if (side === 'behind') keepingPlace(restore)
+    else {
+      // Text ahead moves nothing, and a return to the anchor would undo a page turn that is under way.
+      restore()
+      queueMicrotask(laidOut.emit)
+    }
     return scroller.offset() - before
   }
 
