@@ -7,8 +7,6 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
   workers: Math.max(2, availableParallelism() - 1),
-  // A test that passes only on a retry is listed as flaky, to be fixed.
-  retries: process.env.CI ? 2 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -22,6 +22,9 @@ const sheetGone = (page: Page) => expect(page.getByRole('dialog')).toHaveCount(0
 test('check 3: at speed 1.5 a 5-minute timer pauses at 5:00, and the speed outlasts a restart', async ({
   page,
 }) => {
+  // A clock that is swapped under a running page can strand its timers.
+  await page.clock.install()
+  await page.reload()
   const { audio } = await importAndPlay(page, hourBook())
   await button(page, /^Speed/).click()
   await page.getByRole('radio', { name: '1.5×' }).click()
