@@ -13,7 +13,7 @@ export function Slider({ style, ...options }: SlidingOptions & { style?: StylePr
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View {...trackProps} style={[styles.target, style]}>
-        <View style={styles.track}>
+        <View style={[styles.track, options.reversed && styles.mirrored]}>
           <View style={[styles.fill, { width: reach }]} />
           <View style={[styles.thumb, { left: reach }]} />
         </View>
@@ -25,6 +25,7 @@ export function Slider({ style, ...options }: SlidingOptions & { style?: StylePr
 const useStyles = themedStyles((colors) => ({
   target: { height: TARGET_DP, justifyContent: 'center', paddingHorizontal: THUMB_DP / 2 },
   track: { height: 6, borderRadius: radius.pill, backgroundColor: colors.track },
+  mirrored: { transform: [{ scaleX: -1 }] },
   fill: { height: 6, borderRadius: radius.pill, backgroundColor: colors.accent },
   thumb: {
     position: 'absolute',

@@ -18,6 +18,8 @@ export interface SlidingOptions {
   onChange?(value: number): void
   /** The value on release. */
   onCommit?(value: number): void
+  /** The least value is at the right. */
+  reversed?: boolean
   /** Dead space at each end of the track. */
   insetDp?: number
 }
@@ -26,7 +28,7 @@ const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 
 /** What every slider shares: dragging, tapping, arrow keys and screen-reader actions. */
 export function useSliding(options: SlidingOptions) {
-  const { label, value, min, max, step, keyStep = step, insetDp = 0 } = options
+  const { label, value, min, max, step, keyStep = step, insetDp = 0, reversed } = options
   const [width, setWidth] = useState(0)
   const [held, setHeld] = useState<number>()
   const shown = held ?? value
@@ -34,7 +36,10 @@ export function useSliding(options: SlidingOptions) {
   const snap = (raw: number) =>
     clamp(Number((min + Math.round((raw - min) / step) * step).toFixed(6)), min, max)
   const valueAt = (x: number) =>
-    snap(min + ((x - insetDp) / Math.max(1, width - 2 * insetDp)) * (max - min))
+    snap(
+      min +
+        (((reversed ? width - x : x) - insetDp) / Math.max(1, width - 2 * insetDp)) * (max - min),
+    )
 
   function move(next: number) {
     if (next !== shown) options.onChange?.(next)
@@ -82,9 +87,9 @@ export function useSliding(options: SlidingOptions) {
         nudge(nativeEvent.actionName === 'increment' ? 1 : -1)(),
       onLayout: ({ nativeEvent }: LayoutChangeEvent) => setWidth(nativeEvent.layout.width),
       ...onKeys({
-        ArrowRight: nudge(1),
+        ArrowRight: nudge(reversed ? -1 : 1),
         ArrowUp: nudge(1),
-        ArrowLeft: nudge(-1),
+        ArrowLeft: nudge(reversed ? 1 : -1),
         ArrowDown: nudge(-1),
         Home: () => commit(min),
         End: () => commit(max),

@@ -4,6 +4,7 @@ import { startCard } from '@/flashcards/capture'
 import { inBackground } from '@/lib/failure'
 import { editNote, startNote } from '@/notes/capture'
 import { noteOnPassage } from '@/notes/noteOnPassage'
+import { onKeys } from '@/platform/keys'
 import { usePassageActions } from '@/readalong/usePassageActions'
 import { Icon } from '@/ui/Icon'
 import { Pinned, Text } from '@/ui/Text'
@@ -39,15 +40,21 @@ export function PassageBar({ reader, passage }: { reader: Reader; passage: Passa
   const actions = [...usePassageActions(bookId), ...studyActions(bookId)]
   if (note)
     actions.unshift({ label: 'Open note', icon: 'sticky-note-2', run: () => editNote(note) })
+  const close = () => reader.send(dismiss, null)
   return (
-    <FloatingPill role="toolbar" aria-label="Passage" style={styles.bar}>
+    <FloatingPill
+      role="toolbar"
+      aria-label="Passage"
+      {...onKeys({ Escape: close })}
+      style={styles.bar}
+    >
       {actions.map(({ label, icon, run }) => (
         <Touch
           key={label}
           style={styles.action}
           onPress={() => {
             run(passage)
-            reader.send(dismiss, null)
+            close()
           }}
         >
           <Icon name={icon} size={20} color="accentText" />

@@ -48,6 +48,7 @@ export function PositionBar({
             max={1}
             step={0.001}
             keyStep={0.01}
+            reversed={book.isRightToLeft}
             describe={formatPercent}
             style={styles.slider}
             onChange={(fraction) => {
