@@ -44,7 +44,7 @@ function LoadedCard({ book, companion }: { book: Book; companion?: Companion }) 
   const styles = useStyles()
   const isAligned = companion?.alignmentStatus === 'aligned'
   // An aligned book needs none of the actions, and they would push its chapters off the screen.
-  const [isUnfolded, setIsUnfolded] = useState(!isAligned)
+  const [isUnfolded, setIsUnfolded] = useState(!isAligned || !!companion.alignmentNote)
 
   return (
     <Card role="group" aria-label="Companion text">
