@@ -1,5 +1,5 @@
-import { useLocalSearchParams } from 'expo-router'
-import { useState } from 'react'
+import { router, useLocalSearchParams } from 'expo-router'
+import { useEffect, useState } from 'react'
 import { CompanionCard } from '@/companion/CompanionCard'
 import { companions } from '@/companion/companions'
 import { withRouteBook } from '@/library/withRouteBook'
@@ -9,7 +9,10 @@ import { Screen } from '@/ui/Screen'
 import { OpenBook } from './OpenBook'
 
 export const ReaderScreen = withRouteBook(function Reader({ book }) {
-  const { cfi, follow } = useLocalSearchParams<{ cfi?: string; follow?: string }>()
+  const params = useLocalSearchParams<{ cfi?: string; follow?: string }>()
+  const [cfi] = useState(params.cfi)
+  // Left in the address, the passage would be opened again by each reload.
+  useEffect(() => void (cfi && router.setParams({ cfi: undefined })), [cfi])
   const [attempt, setAttempt] = useState(0)
   if (!useCollection(companions)) return null
   const epubPath = companions.get(book.id)?.epubPath
@@ -28,7 +31,7 @@ export const ReaderScreen = withRouteBook(function Reader({ book }) {
         title={book.title}
         epubPath={epubPath}
         cfi={cfi}
-        follow={follow === '1'}
+        follow={params.follow === '1'}
         onRetry={() => setAttempt(attempt + 1)}
       />
     </BesidePlayer>

@@ -10,6 +10,8 @@ import type { ReaderHandle } from './readerHandle'
 
 /** A page that is killed this often before it shows anything will not do better next time. */
 const MAX_BLANK_DEATHS = 3
+/** Someone who is still reading on after this long has not come only for a look. */
+const LONGEST_VISIT_MS = 2 * 60_000
 
 export interface ShownBook {
   contents: ContentsRow[]
@@ -39,6 +41,8 @@ export function createReader({ bookId, openSource, savePlace, onFailure }: Optio
   let phase: 'loading' | 'ready' | 'opened' = 'loading'
   let blankDeaths = 0
   let firstTarget: Target | undefined
+  /** Until then the place is not saved, since the book was opened at a passage for a look. */
+  let visitEndsAt = 0
   let source: Promise<ByteSource> | undefined
 
   const { channel, receive } = createChannel((envelope) => phase !== 'loading' && post?.(envelope))
@@ -74,7 +78,7 @@ export function createReader({ bookId, openSource, savePlace, onFailure }: Optio
   })
   channel.on(messages.placeChanged, (next) => {
     place.set(next)
-    savePlace(next)
+    if (Date.now() >= visitEndsAt) savePlace(next)
   })
   channel.on(messages.browsed, () => browsed.emit())
   channel.on(messages.pageFailed, ({ message, detail }) => fail(new Failure(message, detail)))
@@ -90,6 +94,7 @@ export function createReader({ bookId, openSource, savePlace, onFailure }: Optio
   }
 
   function goTo(target: Target) {
+    visitEndsAt = 0
     browsed.emit()
     channel.send(messages.goTo, target)
   }
@@ -123,6 +128,20 @@ export function createReader({ bookId, openSource, savePlace, onFailure }: Optio
     open(at: Target) {
       firstTarget ??= at
       openInPage().catch(fail)
+    },
+
+    /** The book will open away from its saved place, which is kept and offered as the way back. */
+    visitFrom(saved: Target) {
+      waysBack.set([saved])
+      visitEndsAt = Date.now() + LONGEST_VISIT_MS
+    },
+
+    /** Gives up the ways back. */
+    stay() {
+      const here = place.get()
+      waysBack.set([])
+      visitEndsAt = 0
+      if (here) savePlace(here)
     },
 
     close() {

@@ -26,7 +26,7 @@ async function firstTarget(reader: Reader, opening: Opening): Promise<Target> {
   await readingPlaces.load()
   const saved = savedTarget(bookId, epubPath)
   if (cfi && isCfi(cfi)) {
-    if (saved) reader.waysBack.set([saved])
+    if (saved) reader.visitFrom(saved)
     return { passage: cfi }
   }
   return saved && !follow ? saved : { cfi: await narrationCfi(bookId) }

@@ -4,7 +4,7 @@ import { button, expect, openTab, shown, test } from './app'
 import { probeAudio } from './audioProbe'
 import { press } from './controls'
 import { importBook, pickWith } from './importBook'
-import { epubFile, marked, openInReader, readerIsReady, tapWords } from './readerPage'
+import { epubFile, marked, openInReader, readerIsReady, tapWords, textOnScreen } from './readerPage'
 import { bookRecord, readRecords, writeRecords } from './storedRecords'
 
 const passageBar = (page) => page.getByRole('toolbar', { name: 'Passage' })
@@ -82,9 +82,57 @@ test('a noted sentence leads back to its note', async ({ page }) => {
   await expect(page.getByLabel('Your note')).toHaveValue('Gravity')
 })
 
+test('a look at a note’s passage keeps the reading place, until the reader stays there', async ({
+  page,
+}) => {
+  const sections = ['moon', 'sun'].map(
+    (word) => `<p>The ${word} pulls.</p>${'<p>And so on.</p>'.repeat(80)}`,
+  )
+  const id = await openInReader(page, epubFile({ sections }))
+  const fraction = async () => (await readRecords(page, 'readingPlace'))[0]?.fraction
+  await tapWords(page, 'moon')
+  await passageBar(page).getByRole('button', { name: 'Note' }).press('Escape')
+  await expect(passageBar(page)).toHaveCount(0)
+  await tapWords(page, 'moon')
+  await passageBar(page).getByRole('button', { name: 'Note' }).click()
+  await press(page, 'Save')
+  await page
+    .getByRole('slider', { name: 'Position in the book' })
+    .click({ position: { x: 220, y: 20 } })
+  await expect.poll(fraction).toBeGreaterThan(0.6)
+
+  async function visit() {
+    await page.goto('/notes')
+    await press(page, 'The moon pulls.')
+    await readerIsReady(page)
+    await expect.poll(() => textOnScreen(page)).toContain('moon')
+    await page.waitForURL(`/book/${id}/read`)
+  }
+  await visit()
+  await press(page, 'Next page')
+  await expect.poll(() => textOnScreen(page)).not.toContain('moon')
+  await page.reload()
+  await expect(shown(page, /^[6-9]\d%$/)).toBeVisible()
+
+  await visit()
+  await press(page, 'Stay here')
+  await expect.poll(fraction).toBeLessThan(0.1)
+})
+
+test('a right-to-left book’s slider starts at the right', async ({ page }) => {
+  await openInReader(
+    page,
+    epubFile({ direction: 'rtl', sections: Array(5).fill('<p>מים רבים</p>'.repeat(60)) }),
+  )
+  await page
+    .getByRole('slider', { name: 'Position in the book' })
+    .click({ position: { x: 60, y: 20 } })
+  await expect(shown(page, /^[7-9]\d%$/)).toBeVisible()
+})
+
 test('a long list behind another screen stays short, and keeps its place', async ({ page }) => {
   await importBook(page, { audio: [buildAudio({ seconds: 3000, chapters: 300 })] })
-  await page.mouse.move(200, 400)
+  await button(page, /^Chapter 1:/).hover()
   const far = button(page, /^Chapter 60:/)
   await page.mouse.wheel(0, 3500)
   await expect(far).toBeInViewport({ ratio: 1 })

@@ -15,7 +15,7 @@ export function WayBack({ reader }: { reader: Reader }) {
         size={18}
         color="secondary"
         label="Stay here"
-        onPress={() => reader.waysBack.set([])}
+        onPress={reader.stay}
       />
     </FloatingPill>
   )
