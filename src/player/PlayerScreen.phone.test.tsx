@@ -14,8 +14,9 @@ jest.mock('./player', () => {
 })
 jest.mock('expo-router', () => ({ useFocusEffect() {}, useIsFocused: () => true }))
 jest.mock('@/ui/Text', () => {
-  const { Text } = jest.requireActual('@/ui/Text')
+  const { Text, Pinned } = jest.requireActual('@/ui/Text')
   return {
+    Pinned,
     Text(props) {
       mockRenders.push([props.children].flat().join(''))
       return <Text {...props} />
