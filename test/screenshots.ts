@@ -36,6 +36,7 @@ async function takeAll(page: Page) {
   await press(page, 'Close')
   await press(page, 'Back')
   await press(page, 'Close player')
+  await press(page, 'Companion text’s actions')
   await page.mouse.move(200, 300)
   await page.mouse.wheel(0, -2000)
   await take('book')
