@@ -54,6 +54,24 @@ const LONG_CHAPTERS = buildEpub({
   }),
 })
 
+/** Thirty chapters in one file. The second contents entry leads to the middle of the last but one. */
+const ONE_FILE = buildEpub({
+  contents: [
+    { title: 'Start', href: 'c1.xhtml' },
+    { title: 'Late', href: 'c1.xhtml#p851' },
+  ],
+  sections: [
+    Array.from({ length: 30 }, (_, chapter) => {
+      const paragraphs = Array.from({ length: 30 }, (_, n) => {
+        const at = chapter * 30 + n
+        const words = Array.from({ length: 40 + (at % 23) }, (_, word) => `p${at}w${word}`)
+        return `<p id="p${at}">${words.join(' ')}</p>`
+      })
+      return `<section style="padding-top: 2em"><h2>h${chapter}</h2>${paragraphs.join('')}</section>`
+    }).join(''),
+  ],
+})
+
 const WIDE_BLOCKS = buildEpub({
   sections: [
     `<table id="wide"><tr>${'<td>unbreakable</td>'.repeat(12)}<td>needle</td></tr></table>
@@ -102,6 +120,16 @@ export function checkReaderPage(engine: string, withView: WithView, { corpus = f
         expect(seen[0], flow).toBeLessThan(5900)
         expect(seen.at(-1), flow).toBeGreaterThan(6600)
         expect(seen, flow).toEqual(seen.map((_, index) => seen[0] + index))
+      }
+    }))
+
+  test(`in ${engine}, the pages of a very long file stay the same while its start is left out`, () =>
+    withProbe(async (run) => {
+      for (const call of ['pagesAroundChange(390, 14)', 'pagesAroundChange(1024, 6)']) {
+        const { before, setAside, after } = await run(ONE_FILE, call)
+        expect(setAside, call).toBeGreaterThan(20)
+        expect(before.at(-1), call).toMatch(/^p8[0-3]\d/)
+        expect(after, call).toEqual(before)
       }
     }))
 

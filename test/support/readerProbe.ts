@@ -128,6 +128,31 @@ const probe = {
     return { sidesSetAside, screens }
   },
 
+  /** Pages back from a section's middle: the words of each as they were, and after a change of theme. */
+  async pagesAroundChange(width: number, turns: number) {
+    const { reader, frame, view, style, words, after, sections } = await open({ flow: 'pages' })
+    frame.width = String(width)
+    await words()
+    async function pageBack() {
+      const pages = [(await words()).join(' ')]
+      while (pages.length <= turns) {
+        await after(messages.placeChanged, () => reader.turn(-1))
+        pages.push(wordsOnScreen(view))
+      }
+      return pages
+    }
+    const jump = async () => {
+      await after(messages.placeChanged, () => reader.jump({ entryIndex: 1 }))
+      await words()
+    }
+    await jump()
+    const before = await pageBack()
+    await jump()
+    style({ theme: 'dark' })
+    const setAside = sections()[0].querySelectorAll('[data-far=behind]').length
+    return { before, setAside, after: await pageBack() }
+  },
+
   /** For each table, code block and picture: whether it stays on screen, and whether it scrolls. */
   async measureBlocks(flow: ReaderPrefs['flow']) {
     const { words, sections } = await open({ flow })

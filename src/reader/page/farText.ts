@@ -2,6 +2,7 @@ import { elementAt, isElement } from './dom'
 import type { Frame } from './frame'
 import type { Span } from './geometry'
 import type { Scroller } from './scroller'
+import { hasSpreads, type Geometry } from './sectionLayout'
 import type { Strip } from './strip'
 
 /** Less text than this is laid out quickly enough as it is. */
@@ -63,6 +64,15 @@ function farBlocksOf(root: Element, spanOf: (rect: DOMRect) => Span, near: Span)
   return far
 }
 
+/** The largest blocks that lie before `block`, if they can all be left out. */
+function blocksBefore(block: Element, root: Element): Element[] {
+  const parent = block.parentElement as Element
+  if (!isDivisible(parent)) return []
+  const siblings = [...parent.children]
+  const own = siblings.slice(0, siblings.indexOf(block))
+  return parent === root ? own : [...blocksBefore(parent, root), ...own]
+}
+
 export type FarText = ReturnType<typeof createFarText>
 
 /**
@@ -70,9 +80,26 @@ export type FarText = ReturnType<typeof createFarText>
  * so that a change of style costs a few screens of text however long the chapter is.
  * `content-visibility` would not do: each measuring inside such a block lays the section out again.
  */
-export function createFarText(strip: Strip, scroller: Scroller) {
+export function createFarText(strip: Strip, scroller: Scroller, geometry: () => Geometry) {
   const frameOn = (side: Side) => strip.frames().at(side === 'ahead' ? -1 : 0)
   const selectorOf = (side: Side) => `[data-far="${side}"]`
+
+  /** Each page starts where the last one ended, so text may go only up to a fixed break. */
+  function pagesBehind(frame: Frame) {
+    const root = frame.root.element
+    if (strip.spanOfFrame(frame).end <= 1) return isDivisible(root) ? [...root.children] : []
+    if (usesCounters(frame)) return []
+    const spanOf = strip.spanFinder(frame)
+    const isSpread = hasSpreads(geometry(), frame.isVertical)
+    const cut = frame.cuts.findLast((block) => {
+      if (isSetAside(block)) return false
+      const screens = spanOf(block.getBoundingClientRect()).start / scroller.screenLength()
+      // The cut will open the second column, and no page may change sides.
+      const keepsSides = !isSpread || Math.floor(2 * screens) % 2 !== 0
+      return screens < NEAR.start && keepsSides
+    })
+    return cut ? blocksBefore(cut, root) : []
+  }
 
   function blocksToSetAside(side: Side) {
     const frame = frameOn(side)
@@ -83,9 +110,7 @@ export function createFarText(strip: Strip, scroller: Scroller) {
       start: side === 'behind' ? NEAR.start * screen : -Infinity,
       end: side === 'ahead' ? NEAR.end * screen : Infinity,
     }
-    // Pages are cut from their section's start, so behind the screen a section goes whole or stays.
-    if (side === 'behind' && scroller.isPaged())
-      return strip.spanOfFrame(frame).end <= 1 && isDivisible(root) ? [...root.children] : []
+    if (side === 'behind' && scroller.isPaged()) return pagesBehind(frame)
     if (side === 'behind' && usesCounters(frame)) return []
     return farBlocksOf(root, strip.spanFinder(frame), near)[side]
   }

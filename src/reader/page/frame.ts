@@ -4,6 +4,7 @@ import { buildDocument } from './buildDocument'
 import { addStyle } from './dom'
 import type { ContentRoot } from './domCfi'
 import { contentsOf } from './epubjs'
+import { cutIntoParts } from './pageCuts'
 import { loadFirstPictures } from './pictures'
 import { applyPublisherStyles } from './publisherStyles'
 import { createResources } from './resources'
@@ -71,6 +72,7 @@ export async function openFrame(epub: Epub, index: number, tree: MarkupElement, 
   const fixedSize =
     isSvg || epub.spine[index].isFixed ? designedSizeOf(tree, found.viewport) : undefined
   addStyle(document, fixedSize ? FIXED_CSS : FRAME_CSS)
+  const cuts = fixedSize ? [] : cutIntoParts(element)
   iframe.classList.toggle('fixed', fixedSize !== undefined)
   const resources = createResources(epub)
   const styles = await applyPublisherStyles(document, href, found, resources)
@@ -122,6 +124,7 @@ export async function openFrame(epub: Epub, index: number, tree: MarkupElement, 
     isFixed: fixedSize !== undefined,
     isVertical,
     characters: element.textContent.length,
+    cuts,
     links: found.links,
     pendingPictures,
     measure,

@@ -32,6 +32,9 @@ export const FRAME_CSS = `@layer frame {
   [data-wide] { display: block !important; overflow: auto !important; box-sizing: border-box !important;
     max-inline-size: 100% !important; min-inline-size: 0 !important; margin-inline: 0 !important;
     max-block-size: var(--wide-limit) !important; }
+  [data-cut] { break-before: column !important; }
+  /* Something must stand before a break, also when all the text there is set aside. */
+  [data-has-cuts]::before { content: ''; display: block; block-size: 1px; }
   [data-far] { display: none !important; }
 }
 :where(body > :not([dir])) { direction: var(--text-direction); }`
@@ -54,6 +57,9 @@ const BODY_PROPERTIES = [
 /** Text that runs across the track is cut into columns, one a screen; other text just flows. */
 const isInColumns = ({ axis }: Track, isVertical: boolean) => isVertical === (axis === 'y')
 
+export const hasSpreads = (track: Track, isVertical: boolean) =>
+  track.axis === 'x' && !isVertical && track.width >= SPREAD_FROM_PX
+
 export function arrangeText(
   document: Document,
   contents: Contents,
@@ -64,7 +70,7 @@ export function arrangeText(
   const { style } = document.body
   const root = document.documentElement.style
   const inColumns = isInColumns(geometry, isVertical)
-  const columnCount = inColumns && !isVertical && width >= SPREAD_FROM_PX ? 2 : 1
+  const columnCount = hasSpreads(geometry, isVertical) ? 2 : 1
   const lineRoom = isVertical ? height : width / columnCount
   const marginPx = (Math.min(width, lineRoom) * geometry.marginPercent) / 100
   const gap = Math.round(Math.max(2 * marginPx, lineRoom - MAX_COLUMN_PX))

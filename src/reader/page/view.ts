@@ -45,7 +45,7 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
   let geometry = measureScreen()
   const scroller = createScroller(element, geometry)
   const strip = createStrip({ ...options, scroller })
-  const farText = createFarText(strip, scroller)
+  const farText = createFarText(strip, scroller, () => geometry)
   /** Only a move replaces it, so that no number of reflows or reopenings makes it drift. */
   let anchor: Anchor | undefined
   let hasMoved = false
