@@ -133,6 +133,11 @@ export function checkReaderPage(engine: string, withView: WithView, { corpus = f
       }
     }))
 
+  test(`in ${engine}, a long swipe back into a chapter that was set aside turns the page`, () =>
+    withProbe(async (run) => {
+      expect((await run(LONG_CHAPTERS, 'pageAfterSwipingBack()')).at(-1)).toBe('w5999')
+    }))
+
   test(`in ${engine}, a hostile book runs and loads nothing, while links and selection still work`, async () => {
     const server = await startStandIn((_, response) => response.end())
     await withProbe(async (run) => {

@@ -153,6 +153,32 @@ const probe = {
     return { before, setAside, after: await pageBack() }
   },
 
+  /** After a change on a chapter's second page: a turn back, and a long swipe back as that turn ends. */
+  async pageAfterSwipingBack() {
+    const { reader, view, style, words, after } = await open({ flow: 'pages' })
+    await after(messages.placeChanged, () => reader.jump({ entryIndex: 1 }))
+    const track = view.document.querySelector('main')
+    await until('the chapter before has come', () => track.scrollLeft > 0)
+    await after(messages.placeChanged, () => reader.turn(1))
+    style({ theme: 'dark' })
+    await words()
+    const finger = (type: string, screenX: number) =>
+      view.document.dispatchEvent(
+        new view.PointerEvent(type, { screenX, isPrimary: true, pointerType: 'touch' }),
+      )
+    const touch = (type: string, touches: unknown[]) =>
+      view.document.dispatchEvent(Object.assign(new view.Event(type), { touches }))
+    reader.turn(-1)
+    touch('touchstart', [{}])
+    await until('the turn has ended', () => track.scrollLeft === track.clientWidth)
+    await words()
+    finger('pointerdown', 40)
+    finger('pointermove', 340)
+    finger('pointerup', 340)
+    touch('touchend', [])
+    return words()
+  },
+
   /** For each table, code block and picture: whether it stays on screen, and whether it scrolls. */
   async measureBlocks(flow: ReaderPrefs['flow']) {
     const { words, sections } = await open({ flow })

@@ -132,10 +132,10 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
     }
   }
 
-  /** Gives how far that has moved the offset. */
+  /** Gives how much longer the track has become. */
   function restoreFarText(side: Side, isAll = false) {
     if (!farText.hasOn(side)) return 0
-    const before = scroller.offset()
+    const before = scroller.maxOffset()
     const restore = () => {
       farText.restore(side, isAll)
       strip
@@ -149,7 +149,7 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
       restore()
       queueMicrotask(laidOut.emit)
     }
-    return scroller.offset() - before
+    return scroller.maxOffset() - before
   }
 
   const fill = createFiller({
