@@ -22,6 +22,8 @@ export interface Draft {
   title: string
   author: string
   cover?: Uint8Array
+  /** The cover last taken from an EPUB. While it is the book's, the next EPUB's replaces it. */
+  epubCover?: Uint8Array
   /** In play order. */
   files: DraftFile[]
   epub?: PickedFile

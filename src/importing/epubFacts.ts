@@ -17,6 +17,8 @@ export const withEpub = (draft: Draft, picked: PickedFile): Promise<Draft> =>
   withSource(picked.open(), async (source) => {
     const epub = await openEpub(source)
     await checkPages(epub)
-    const cover = draft.cover ?? (await coverOfEpub(epub))
-    return { ...draft, epub: picked, cover, author: draft.author || epub.author }
+    const own = draft.cover === draft.epubCover ? undefined : draft.cover
+    const epubCover = own ? undefined : await coverOfEpub(epub)
+    const author = draft.author || epub.author
+    return { ...draft, epub: picked, cover: own ?? epubCover, epubCover, author }
   })

@@ -142,6 +142,22 @@ test('denied access explains how to pick files', async () => {
   expect(session.state.get()).toMatchObject({ step: 'choosing', failure })
 })
 
+test('a cover that an EPUB lent at import goes with that EPUB', async () => {
+  const epubWith = (cover: string) => buildEpub({ cover: bytesFrom(`\x89PNG${cover}`) })
+  const { session, picking, books, files } = await start([
+    pickedBytes('1.mp3', mp3Frames(40)),
+    pickedBytes('a.epub', epubWith('first')),
+  ])
+  const storedCover = () => String(files.stored.get(books.all()[0].coverPath))
+  picking.pickFiles.mockResolvedValue([pickedBytes('b.epub', epubWith('second'))])
+  await session.chooseEpub()
+  await session.save()
+  const covers = [storedCover()]
+  const third = require('@/lib/bytes').bytesSource(epubWith('third'))
+  await require('@/companion/attach').attachEpub(books.all()[0].id, third)
+  expect([...covers, storedCover()].map((text) => text.slice(4))).toEqual(['second', 'third'])
+})
+
 test('a bad EPUB never costs the audio, when it is picked or when it is attached', async () => {
   const epub = pickedBytes('a.epub', buildEpub())
   const { session, picking, books } = await start([FOLDER[0], epub])

@@ -58,6 +58,7 @@ export async function saveDraft(draft: Draft, options: SaveOptions = {}): Promis
       title,
       author: draft.author.trim(),
       coverPath,
+      epubCoverPath: draft.cover === draft.epubCover ? coverPath : undefined,
       source: 'local',
       audioFormat: draft.files[0].format,
       audioHash,
