@@ -165,6 +165,13 @@ describe('damage', () => {
     expect(await describeBook(app)).toBe(ALIGNED)
   })
 
+  test('a marker file that replaces a damaged index leaves the book aligned', async () => {
+    const app = await launch(damaged(withFile, (path) => path.endsWith('index.json')))
+    await importFile()
+    await app.rest()
+    expect(await describeBook(app)).toBe(FROM_FILE)
+  })
+
   test('a damaged outline is measured again, even with no room to keep it', async () => {
     const app = await launch(damaged(attached, (path) => path.endsWith('outline.json')))
     let pairing: unknown

@@ -17,5 +17,8 @@ export async function reportDamage(bookId: string) {
   // With neither, the markers were those of an EPUB that has been replaced.
   if (!companion || (companion.alignmentStatus !== 'aligned' && !jobOf(bookId)?.resume)) return
   await cancelAlignment(bookId)
+  // That waited for any adoption under way, whose markers have replaced the damaged ones.
+  const now = companions.get(bookId)
+  if (now !== companion && now?.alignmentSource !== 'local') return
   await setStatus(companion, { alignmentStatus: 'failed', alignmentNote: NOTE })
 }
