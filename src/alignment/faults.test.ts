@@ -172,6 +172,19 @@ describe('damage', () => {
     expect(await describeBook(app)).toBe(FROM_FILE)
   })
 
+  test('pages that go with their book while they are read are no damage', async () => {
+    const app = await launch(withFile)
+    const { files } = require('@/platform/files')
+    const { readText } = files
+    files.readText = async (path: string) => {
+      if (!path.endsWith('index.json')) await app.removeBook(id)
+      return readText(path)
+    }
+    await Promise.allSettled([storedMarkers()])
+    await app.rest()
+    expect([app.shown, app.pathsWith(id)]).toEqual([[], []])
+  })
+
   test('a damaged outline is measured again, even with no room to keep it', async () => {
     const app = await launch(damaged(attached, (path) => path.endsWith('outline.json')))
     let pairing: unknown

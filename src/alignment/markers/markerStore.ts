@@ -38,6 +38,8 @@ const inTurn = <T>(bookId: string, work: () => Promise<T>) =>
         return await work()
       } catch (error) {
         if (!(error instanceof DamagedFile && isMarkerFile(bookId, error.path))) throw error
+        // Its files have gone with it, and a repair would bring its folder back.
+        if (wasRemoved(bookId)) throw error
         markersDamaged.emit(bookId)
         await dropDamaged(bookId, error.path)
         markersChanged.emit(bookId)
