@@ -257,6 +257,24 @@ describe('a lookup', () => {
     expect(await describeBook(app)).toBe('failed from nowhere, 0 markers, 0 stray, job queued')
   })
 
+  test('that is answered while a marker file is being stored leaves the file’s markers', async () => {
+    const app = await launch(attached)
+    const { files } = require('@/platform/files')
+    const { write } = files
+    let importing: Promise<void>
+    await lookUp(app, (_, response) => {
+      files.write = async (path: string, data: string) => {
+        files.write = write
+        response.end(JSON.stringify({ markers: markers.slice(0, PART) }))
+        await new Promise((wake) => setTimeout(wake, 200))
+        return write(path, data)
+      }
+      importing = importFile()
+    })
+    await importing
+    expect(await describeBook(app)).toBe(FROM_FILE)
+  })
+
   test('whose reply is over 64 MiB names the limit', async () => {
     const note = await lookUp(await launch(attached), (_, response) =>
       response.writeHead(200, { 'Content-Length': 64 * 2 ** 20 + 1 }).write('{'),

@@ -58,16 +58,20 @@ async function settle(change: Change) {
   await changes.remove(bookId)
 }
 
-/** Makes these the book's markers, in place of any others. The aligner stores nothing meanwhile. */
+/**
+ * Makes these the book's markers, in place of any others. The aligner stores nothing meanwhile.
+ * `isWanted` is asked once the adoptions before this one have ended.
+ */
 export const adopt = (
   { bookId, epubPath }: Attachment,
   source: MarkerSource,
   markers: Marker[],
   note?: string,
+  isWanted = () => true,
 ) =>
   inTurn(async () => {
     const change = { bookId, epubPath, source, note, oldPage: await firstPageOf(bookId) }
-    if (!stillAttached(change)) return
+    if (!stillAttached(change) || !isWanted()) return
     await changes.save(change)
     try {
       await replaceMarkers(bookId, epubPath, source, markers)

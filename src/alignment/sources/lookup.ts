@@ -35,12 +35,13 @@ export async function lookUpMarkers(companion: Companion): Promise<boolean> {
   await setStatus(companion, { alignmentStatus: 'pending' })
   const found = await fetchMarkers(companion, address)
   // Markers from another source may have come in the meantime.
-  if (stillAttached(companion)?.alignmentStatus !== 'pending') return true
+  const isAwaited = () => stillAttached(companion)?.alignmentStatus === 'pending'
+  if (!isAwaited()) return true
   const fail = (alignmentNote: string) =>
     setStatus(companion, { alignmentStatus: 'failed', alignmentNote })
   if (typeof found === 'string') await fail(found)
   else {
-    await adopt(companion, 'public', found.fitting, found.note).catch((error) =>
+    await adopt(companion, 'public', found.fitting, found.note, isAwaited).catch((error) =>
       fail(`The public markers could not be stored: ${asFailure(error).message}`),
     )
   }
