@@ -138,6 +138,14 @@ export function checkReaderPage(engine: string, withView: WithView, { corpus = f
       expect((await run(LONG_CHAPTERS, 'pageAfterSwipingBack()')).at(-1)).toBe('w5999')
     }))
 
+  test(`in ${engine}, a fling back to the text that was set aside stops there`, () =>
+    withProbe(async (run) => {
+      const words = await run(LONG_CHAPTERS, 'wordsAroundFlingBack()')
+      const [before, after] = words.map((word) => Number(word.slice(1)))
+      expect(before - after).toBeGreaterThan(100)
+      expect(before - after).toBeLessThan(500)
+    }))
+
   test(`in ${engine}, a hostile book runs and loads nothing, while links and selection still work`, async () => {
     const server = await startStandIn((_, response) => response.end())
     await withProbe(async (run) => {

@@ -179,6 +179,17 @@ const probe = {
     return words()
   },
 
+  /** The first word on screen after a change deep in a chapter, and after a fling back as far as it goes. */
+  async wordsAroundFlingBack() {
+    const { reader, view, style, words, after } = await open()
+    await after(messages.placeChanged, () => reader.jump({ fraction: 0.4 }))
+    style({ theme: 'dark' })
+    const [before] = await words()
+    await after(messages.placeChanged, () => (view.document.querySelector('main').scrollTop = 0))
+    await new Promise((wake) => setTimeout(wake, 500))
+    return [before, (await words())[0]]
+  },
+
   /** For each table, code block and picture: whether it stays on screen, and whether it scrolls. */
   async measureBlocks(flow: ReaderPrefs['flow']) {
     const { words, sections } = await open({ flow })

@@ -121,7 +121,9 @@ export function createStrip({ epub, textOf, element, scroller, prepare }: StripO
       for (const frame of frames) {
         const { start, end } = spanOfFrame(frame)
         if (end <= 1 || (frame.isFixed && start + end < 0)) continue
-        if (frame.isFixed || start >= -1) return startOfSection(frame.index)
+        // A section whose first blocks are set aside does not start where its frame does.
+        const showsStart = start >= -1 && !frame.document.querySelector('[data-far="behind"]')
+        if (frame.isFixed || showsStart) return startOfSection(frame.index)
         const point = firstPointShown(frame.root.element, spanFinder(frame))
         if (point) return cfiPointOf(frame.root, point)
       }
