@@ -77,8 +77,10 @@ export function createReader({ bookId, openSource, savePlace, onFailure }: Optio
     shown.set(book)
   })
   channel.on(messages.placeChanged, (next) => {
+    // A page that replaces a killed one tells the same place again, which is no reading on.
+    const hasMoved = next.cfi !== place.get()?.cfi
     place.set(next)
-    if (Date.now() >= visitEndsAt) savePlace(next)
+    if (hasMoved && Date.now() >= visitEndsAt) savePlace(next)
   })
   channel.on(messages.browsed, () => browsed.emit())
   channel.on(messages.pageFailed, ({ message, detail }) => fail(new Failure(message, detail)))
