@@ -10,7 +10,7 @@ import { readDraft } from './readDraft'
 import { saveDraft } from './saveDraft'
 
 /** Drawing each block's progress would take time from the copy. */
-const PROGRESS_INTERVAL_MS = 100
+const PROGRESS_INTERVAL_MS = 250
 
 export interface Duplicate {
   book: Book

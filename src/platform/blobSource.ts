@@ -6,7 +6,9 @@ async function readInto(blob: Blob, spare: ArrayBuffer) {
   let buffer = spare
   let filled = 0
   while (filled < blob.size) {
-    const { value, done } = await reader.read(new Uint8Array(buffer, filled, blob.size - filled))
+    // Each further read would leave garbage of its own.
+    const rest = new Uint8Array(buffer, filled, blob.size - filled)
+    const { value, done } = await reader.read(rest, { min: rest.length })
     if (value) buffer = value.buffer
     if (done) break
     filled += value.length
