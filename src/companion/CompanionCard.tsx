@@ -45,6 +45,7 @@ function LoadedCard({ book, companion }: { book: Book; companion?: Companion }) 
   const isAligned = companion?.alignmentStatus === 'aligned'
   // An aligned book needs none of the actions, and they would push its chapters off the screen.
   const [isUnfolded, setIsUnfolded] = useState(!isAligned || !!companion.alignmentNote)
+  if (!isAligned && !isUnfolded) setIsUnfolded(true)
 
   return (
     <Card role="group" aria-label="Companion text">
@@ -72,7 +73,7 @@ function LoadedCard({ book, companion }: { book: Book; companion?: Companion }) 
           Add this book’s EPUB to read along with the narrator.
         </Text>
       )}
-      {(isUnfolded || !isAligned) && <Actions book={book} companion={companion} />}
+      {isUnfolded && <Actions book={book} companion={companion} />}
     </Card>
   )
 }
