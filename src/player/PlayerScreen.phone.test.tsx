@@ -12,7 +12,11 @@ jest.mock('./player', () => {
   const rig = createRig({ a: HOUR_BOOK, b: HOUR_BOOK })
   return { player: rig.player, rig }
 })
-jest.mock('expo-router', () => ({ useFocusEffect() {}, useIsFocused: () => true }))
+jest.mock('expo-router', () => ({
+  useFocusEffect() {},
+  useNavigation() {},
+  useIsFocused: () => true,
+}))
 jest.mock('@/ui/Text', () => {
   const { Text, Pinned } = jest.requireActual('@/ui/Text')
   return {

@@ -66,6 +66,21 @@ test('a finished book plays the chapter that is tapped, and takes its EPUB from 
   await readerIsReady(page)
 })
 
+test('an EPUB that is attached after the Player was left does not open by itself', async ({
+  page,
+}) => {
+  await importBook(page, { audio: [buildAudio({ seconds: 120, chapters: 2 })] })
+  await press(page, /^Chapter 2:/)
+  await press(page, 'Read along')
+  const chooser = page.waitForEvent('filechooser')
+  await press(page, 'Attach')
+  await press(page, 'Close player')
+  await (await chooser).setFiles(epubFile({}))
+  await expect(shown(page, 'EPUB attached')).toBeVisible()
+  await expect(button(page, 'Replace EPUB')).toBeVisible()
+  await expect(page).toHaveURL(/\/book\/[^/]+$/)
+})
+
 test('a noted sentence leads back to its note', async ({ page }) => {
   await openInReader(page, epubFile({ sections: ['<p>The moon pulls. The sun pulls less.</p>'] }))
   await tapWords(page, 'moon')

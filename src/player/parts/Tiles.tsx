@@ -1,4 +1,4 @@
-import { router } from 'expo-router'
+import { router, useNavigation } from 'expo-router'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { companions } from '@/companion/companions'
@@ -25,6 +25,7 @@ export interface ReadAlongSwitch {
 }
 
 export function Tiles({ book, chapters, readAlong }: LoadedBook & { readAlong?: ReadAlongSwitch }) {
+  const screen = useNavigation()
   const speed = useSpeed()
   const sleep = usePlayer('sleep')
   const [sheet, setSheet] = useState<'chapters' | 'speed' | 'sleep'>()
@@ -32,7 +33,8 @@ export function Tiles({ book, chapters, readAlong }: LoadedBook & { readAlong?: 
   const hasText = useRecord(companions, book.id) !== undefined
 
   const follow = () => router.navigate(routes.reader(book.id, { follow: true }))
-  const attach = () => inBackground(pickAndAttach(book.id).then((done) => done && follow()))
+  const attach = () =>
+    inBackground(pickAndAttach(book.id).then((done) => done && screen.isFocused() && follow()))
   function openReader() {
     if (hasText) return follow()
     showToast({
