@@ -1,4 +1,6 @@
 import { createHash } from 'node:crypto'
+import { readFileSync } from 'node:fs'
+import { buildAudio } from '@test/fixtures/audio'
 import { bytesFrom, id3Frame, mp3Frames, pickedBytes, taggedMp3 } from '@test/fixtures/audioBytes'
 import { buildEpub } from '@test/fixtures/epub'
 import type { PickedFile } from '@/platform/picking.types'
@@ -72,6 +74,19 @@ test('the copy is whole, and its hash is of the digests of each file’s 4 MiB b
     await hasher.endFile()
   }
   expect(await hasher.finish()).toBe(book.audioHash)
+})
+
+test('a file whose header promises more than it holds is stored as cut short', async () => {
+  const half = (bytes: Buffer) => bytes.subarray(0, bytes.length / 2 + 1)
+  const { session, readContents } = await start([
+    pickedBytes('1.m4b', half(readFileSync(buildAudio({ options: ['-movflags', '+faststart'] })))),
+    pickedBytes('2.mp3', half(readFileSync(buildAudio({ name: 'a.mp3' })))),
+    pickedBytes('3.mp3', half(mp3Frames(100))),
+    pickedBytes('4.mp3', SHORT),
+  ])
+  await session.save()
+  const { files } = await readContents(session.state.get().book.id)
+  expect(files.map((file) => file.isCutShort)).toEqual([true, true, undefined, undefined])
 })
 
 test('a kill at any step leaves nothing, or the whole book', async () => {

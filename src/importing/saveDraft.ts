@@ -51,8 +51,10 @@ export async function saveDraft(draft: Draft, options: SaveOptions = {}): Promis
     if (existing && (await options.keepDuplicate?.(existing)) === false) throw new Cancelled()
     const coverPath = draft.cover && (await saveCover(bookId, draft.cover))
     await moveCopies(copies)
-    const stored = copies.map(({ path, picked, durationMs }) => {
-      return { path, name: nameOf(picked.path), durationMs }
+    const stored = copies.map(({ path, picked, durationMs, format, cutShort }) => {
+      // An MP3 without a header promises no length: an engine guesses it from what is there.
+      const isCutShort = cutShort && (format === 'm4b' || cutShort.wholeMs !== undefined)
+      return { path, name: nameOf(picked.path), durationMs, isCutShort: isCutShort || undefined }
     })
     return {
       title,

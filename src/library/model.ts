@@ -24,6 +24,8 @@ const AudioFileSchema = v.object({
   /** The name that the file had when it was imported. */
   name: v.string(),
   durationMs: v.number(),
+  /** It holds less audio than its header promises, and an engine believes the header. */
+  isCutShort: v.optional(v.boolean()),
 })
 export type AudioFile = v.InferOutput<typeof AudioFileSchema>
 

@@ -14,6 +14,8 @@ const RECOVERED_AFTER_MS = 3000
 const SAME_CAUSE_MS = 1000
 /** A seek to a file's start is read at most this far into it, since the sound runs on. */
 const AT_START_MS = 750
+/** An engine decodes ahead, so it fails up to this far before the place where a file was cut. */
+const BEFORE_CUT_MS = 3000
 const UNPLAYABLE = 'This file could not be played'
 
 /** `paused`, `resumed` and `jumped` came from outside: the lock screen, a headset or a call. */
@@ -57,6 +59,12 @@ export function createDeck(options: DeckOptions) {
 
   const offsetMs = () => positionMs - spans[fileIndex].startMs
 
+  /** An engine knows no end there: it fails, or runs on. */
+  function isNearCut(atMs: number, slackMs = 0) {
+    const { isCutShort, durationMs } = files[fileIndex]
+    return isCutShort && atMs >= durationMs - slackMs
+  }
+
   function enter(next: Phase) {
     phase = next
     advancedAt = clock.now()
@@ -96,7 +104,8 @@ export function createDeck(options: DeckOptions) {
       .catch((error) => isCurrent() && fail(asFailure(error, UNPLAYABLE)))
   }
 
-  function recover(cause: string) {
+  function recover(cause: string): void {
+    if (isNearCut(offsetMs(), BEFORE_CUT_MS)) return endFile()
     faults = { count: faults.count + 1, atMs: positionMs }
     if (faults.count > MAX_RELOADS) {
       return fail(new Failure(UNPLAYABLE, `${files[fileIndex].name}: ${cause}`))
@@ -123,7 +132,7 @@ export function createDeck(options: DeckOptions) {
   }
 
   function onLoaded(status: EngineStatus) {
-    track = createTrack(engine, clock, files[fileIndex].durationMs, status)
+    track = createTrack(engine, clock, files[fileIndex], status)
     if (offsetMs() === 0) land(track)
     else seekWithin(track, 'restoring')
   }
@@ -161,7 +170,7 @@ export function createDeck(options: DeckOptions) {
     const fromMs = positionMs
     const jumped = !status.ended && !loaded.follows(status)
     if (loaded.accept(status)) advancedAt = clock.now()
-    if (status.ended) return endFile()
+    if (status.ended || isNearCut(loaded.offsetMs())) return endFile()
     // The file's last millisecond is left to its end, whatever the engine's clock says.
     positionMs = Math.min(spans[fileIndex].startMs + loaded.offsetMs(), spans[fileIndex].endMs - 1)
     reportedRate = status.motion === 'playing' ? status.rate : undefined

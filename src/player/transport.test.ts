@@ -74,6 +74,28 @@ describe('one timeline across files', () => {
   })
 })
 
+describe('a file that holds half of what its header promises', () => {
+  async function listeningAt(atMs: number) {
+    const rig = createRig({ a: { ...HOUR_BOOK, isCutShort: true } })
+    rig.world.engineLengthShare = 2
+    await rig.listen('a', atMs)
+    await rig.pass(500)
+    return rig
+  }
+
+  test('is resumed and sought at the very place', async () => {
+    const rig = await listeningAt(5 * MINUTE_MS)
+    expectNear(rig.heard().ms, 5 * MINUTE_MS)
+  })
+
+  test.each(['fails', 'runs on'])('ends with its audio, where the engine %s', async (habit) => {
+    const rig = await listeningAt(20 * MINUTE_MS - 1500)
+    if (habit === 'fails') rig.fake.reclaim()
+    await rig.pass(habit === 'fails' ? 1000 : 3000)
+    expect(rig.fake.now).toMatchObject({ uri: 'a/1', running: true })
+  })
+})
+
 describe('speed', () => {
   test('each book starts from the default and then keeps its own', async () => {
     const rig = await listening(0, { defaultSpeed: 1.2 })

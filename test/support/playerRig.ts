@@ -15,13 +15,15 @@ export interface RigBook {
   /** One chapter for each file when left out. */
   chapterStartsMs?: number[]
   streamed?: boolean
+  isCutShort?: boolean
 }
 
-function contentsOf(id: string, { filesMs, chapterStartsMs }: RigBook): BookContents {
+function contentsOf(id: string, { filesMs, chapterStartsMs, isCutShort }: RigBook): BookContents {
   const files = filesMs.map((durationMs, at) => ({
     path: `${id}/${at}`,
     name: `${at}.mp3`,
     durationMs,
+    isCutShort,
   }))
   const spans = spansOf(files)
   const starts = chapterStartsMs ?? spans.map((span) => span.startMs)
