@@ -6,6 +6,7 @@ import { asTitle, folderPartOf, nameOf, stemOf } from './names'
 
 /** Audio this long before the first mark is a chapter of its own; less joins the first. */
 const SHORTEST_OPENING_MS = 30_000
+const SLIVER_MS = 500
 /** How OverDrive marks a chapter that goes on: "Chapter 3 (continued)" or "Chapter 3 (12:40)". */
 const CONTINUATION = /\((continued|cont\.?|\d+:\d\d(:\d\d)?)\)$/i
 
@@ -65,6 +66,15 @@ function withoutContinuations(marks: Mark[]): Mark[] {
   )
 }
 
+/** A splitter leaves each part a moment of the chapters before and after it, under their titles. */
+function withoutSlivers(marks: Mark[], durationMs: number): Mark[] {
+  const isSliver = (index: number) =>
+    (marks[index + 1]?.startMs ?? durationMs) - marks[index].startMs < SLIVER_MS
+  const isWholeNearby = (title: string, index: number) =>
+    [-2, -1, 1, 2].some((by) => marks[index + by]?.title === title && !isSliver(index + by))
+  return marks.filter(({ title }, index) => !(isSliver(index) && isWholeNearby(title, index)))
+}
+
 /** Chapters that run from 0 to the end, with no gap and none empty. */
 export function chaptersFrom(
   all: readonly Mark[],
@@ -81,10 +91,10 @@ export function chaptersFrom(
   if (marks.length === 0) marks.push({ title: bookTitle, startMs: 0 })
   if (marks[0].startMs >= SHORTEST_OPENING_MS) marks.unshift({ title: 'Opening', startMs: 0 })
   if (marks.length > MAX_CHAPTERS) throw tooManyChapters()
-  return marks.map(({ title, startMs }, index) => ({
+  return withoutSlivers(marks, durationMs).map(({ title, startMs }, index, kept) => ({
     title: title || `Chapter ${index + 1}`,
     startMs: index === 0 ? 0 : startMs,
-    endMs: marks[index + 1]?.startMs ?? durationMs,
+    endMs: kept[index + 1]?.startMs ?? durationMs,
   }))
 }
 

@@ -1,5 +1,6 @@
-import { readFileSync } from 'node:fs'
-import { buildAudio } from '@test/fixtures/audio'
+import { execFileSync } from 'node:child_process'
+import { readdirSync, readFileSync } from 'node:fs'
+import { buildAudio, cachedFolder } from '@test/fixtures/audio'
 import {
   bytesFrom,
   chapterFrame,
@@ -118,6 +119,39 @@ describe('chapters', () => {
     }
   })
 })
+
+test.each(['mp3', 'm4b'])(
+  'a book that ffmpeg split by chapter into %s has each once',
+  async (type) => {
+    const chapters = [0, 10_123, 21_456].map((startMs, at) => ({ title: 'ABC'[at], startMs }))
+    const whole = buildAudio({ seconds: 30, chapters })
+    const codec = type === 'm4b' ? ['-c', 'copy'] : []
+    const parts = cachedFolder(['split', whole, codec], (folder) =>
+      chapters.forEach(({ title, startMs }, at) => {
+        const span = ['-ss', `${startMs}ms`, '-to', `${chapters[at + 1]?.startMs ?? 30_000}ms`]
+        execFileSync('ffmpeg', [
+          '-v',
+          'error',
+          '-i',
+          whole,
+          ...span,
+          ...codec,
+          `${folder}/${title}.${type}`,
+        ])
+      }),
+    )
+    const { files } = await read(
+      Object.fromEntries(
+        readdirSync(parts).map((name) => [name, readFileSync(`${parts}/${name}`)]),
+      ),
+    )
+    expect(buildChapters(files, 'Book')).toMatchObject([
+      { title: 'A', endMs: files[0].durationMs },
+      { title: 'B', endMs: files[0].durationMs + files[1].durationMs },
+      { title: 'C' },
+    ])
+  },
+)
 
 test('an M4B in parts is one book, under its name without the part', async () => {
   const part = (n: number) =>
