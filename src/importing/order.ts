@@ -23,7 +23,7 @@ function discsInOrder(files: readonly DraftFile[]): DraftFile[][] {
 
 function tracksInOrder(disc: readonly DraftFile[]): DraftFile[] {
   const tracks = disc.map((file) => file.tags.track)
-  const areTrusted = tracks.every(Boolean) && areDistinct(tracks)
+  const areTrusted = !tracks.includes(undefined) && areDistinct(tracks)
   return sortedBy(disc, (file) => (areTrusted ? [file.tags.track ?? 0] : nameKeyOf(file)))
 }
 

@@ -57,6 +57,12 @@ describe('order', () => {
     }
   })
 
+  test('starts with a track 0', async () => {
+    const names = ['Preface.mp3', 'Loomings.mp3', 'Carpet-Bag.mp3']
+    const folder = Object.fromEntries(names.map((name, n) => [name, taggedMp3({ TRCK: `${n}/2` })]))
+    expect(await orderOf(folder)).toEqual(names)
+  })
+
   test('follows disc numbers, unless they start again in each folder', async () => {
     const at = (TPOS: string, TRCK = '1') => taggedMp3({ TPOS, TRCK })
     const folders: Folder[] = [

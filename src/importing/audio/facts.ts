@@ -63,11 +63,16 @@ export const pictureAt = (offset: number, size: number): Picture => ({
   read: (source) => source.read(offset, size),
 })
 
-/** The 3 of "3" or "03/12". */
-export const ordinalOf = (text = '') => parseInt(text, 10) || undefined
+/** The 3 of "3" or "03/12". A preface may be number 0. */
+export function ordinalOf(text = '') {
+  const ordinal = parseInt(text, 10)
+  return Number.isNaN(ordinal) ? undefined : ordinal
+}
 
 /** Each tag from the first of these that has it. */
 export function mergeTags(...choices: Tags[]): Tags {
-  const present = choices.flatMap((tags) => Object.entries(tags)).filter(([, value]) => value)
+  const present = choices
+    .flatMap((tags) => Object.entries(tags))
+    .filter(([, value]) => value || value === 0)
   return Object.fromEntries(present.reverse())
 }
