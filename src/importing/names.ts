@@ -10,7 +10,10 @@ export const asTitle = (name: string) =>
 
 const PART_WORDS = ['disc', 'disk', 'cd', 'part', 'pt', 'book', 'volume', 'vol', 'chapter']
 const SPELLED = `one two three four five six seven eight nine ten eleven twelve thirteen fourteen
-  fifteen sixteen seventeen eighteen nineteen twenty`.split(/\s+/)
+  fifteen sixteen seventeen eighteen nineteen`.split(/\s+/)
+const SPELLED_TENS = ['twenty', 'thirty', 'forty', 'fifty', 'sixty', 'seventy', 'eighty', 'ninety']
+const COMPOUND = `(?:${SPELLED_TENS.join('|')})[ _-](?:${SPELLED.slice(0, 9).join('|')})(?![a-z])`
+const WORDS = new RegExp(`\\d+|/|${COMPOUND}|[a-z\\u0080-\\uffff]+`, 'g')
 const ROMAN_UNITS = ['', 'i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix']
 const ROMAN = /^(xl|l?x{0,3})(ix|iv|v?i{0,3})$/
 const ROMAN_TENS = ['', 'x', 'xx', 'xxx', 'xl', 'l', 'lx', 'lxx', 'lxxx']
@@ -20,6 +23,9 @@ function numberIn(word: string, wordBefore: string | undefined) {
   if (!wordBefore || !PART_WORDS.includes(wordBefore)) return undefined
   const roman = ROMAN.exec(word)
   if (roman) return ROMAN_TENS.indexOf(roman[1]) * 10 + ROMAN_UNITS.indexOf(roman[2])
+  const [first, unit = ''] = word.split(/[ _-]/)
+  const tens = SPELLED_TENS.indexOf(first)
+  if (tens >= 0) return (tens + 2) * 10 + SPELLED.indexOf(unit) + 1
   return SPELLED.indexOf(word) + 1 || undefined
 }
 
@@ -27,7 +33,7 @@ export type NaturalKey = (string | number)[]
 
 /** Words and numbers without what separates them: "CD 2" and "cd-two" come before "CD10". */
 export function naturalKey(name: string): NaturalKey {
-  const words = fold(name).match(/\d+|\/|[a-z\u0080-\uffff]+/g) ?? []
+  const words = fold(name).match(WORDS) ?? []
   return words.map((word, index) => numberIn(word, words[index - 1]) ?? word)
 }
 

@@ -41,6 +41,11 @@ describe('order', () => {
     [['Intro.mp3', 'CD1/9.mp3', 'CD1/10.mp3', 'CD1/extra/1.mp3', 'cd 2/1.mp3', 'CD10/1.mp3']],
     [['Disc One/1.mp3', 'Disc Two/1.mp3', 'Disc Three/1.mp3', 'Disc Four/1.mp3']],
     [['Part IV.mp3', 'Part V.mp3', 'Part IX.mp3', 'Part X.mp3']],
+    [
+      ['Twenty', 'Twenty-One', 'Twenty Two', 'Twenty-Eight', 'Thirty', 'Forty-One'].map(
+        (n) => `Chapter ${n} - A.mp3`,
+      ),
+    ],
   ])('is natural without tags: %j', async (paths) => {
     expect(await orderOf(plain(...paths))).toEqual(paths)
   })
