@@ -98,6 +98,7 @@ export function createPlayer(options: PlayerOptions) {
       stored,
       sleep: isFirst ? storedSleep(stored, contents.chapters) : carried,
       addressOf: options.addressesOf(book, contents),
+      isDownloaded: book.source === 'server' && !isStreamed(book),
       onSave: save,
       onChange: publish,
       onBigJump: (fromMs) =>

@@ -30,6 +30,8 @@ export interface DeckOptions {
   files: readonly AudioFile[]
   /** `afresh` follows a fault, when an address that was given before may have expired. */
   addressOf(fileIndex: number, afresh: boolean): Promise<AudioAddress>
+  /** Then the engine is exact, and it is the server's lengths that may be guesses. */
+  isDownloaded: boolean
   startMs: number
   /** The length of the lock screen's skips. */
   skipMs(): number
@@ -132,7 +134,9 @@ export function createDeck(options: DeckOptions) {
   }
 
   function onLoaded(status: EngineStatus) {
-    track = createTrack(engine, clock, files[fileIndex], status)
+    const { durationMs: lengthMs, isCutShort } = files[fileIndex]
+    const mayBeGuessed = !isCutShort && !options.isDownloaded
+    track = createTrack(engine, clock, { lengthMs, mayBeGuessed }, status)
     if (offsetMs() === 0) land(track)
     else seekWithin(track, 'restoring')
   }

@@ -43,7 +43,7 @@ export interface SessionView {
   failure?: Failure
 }
 
-export interface SessionOptions extends Pick<DeckOptions, 'addressOf'> {
+export interface SessionOptions extends Pick<DeckOptions, 'addressOf' | 'isDownloaded'> {
   engine: AudioEngine
   clock: Clock
   prefs: Readable<PlaybackPrefs>
@@ -59,11 +59,20 @@ export type Session = ReturnType<typeof createSession>
 
 /** One book being listened to: its place, speed, sleep timer and recent places. */
 export function createSession(options: SessionOptions) {
-  const { engine, clock, prefs, stored, addressOf } = options
+  const { engine, clock, prefs, stored, addressOf, isDownloaded } = options
   const { files, chapters } = options.contents
   const skipMs = () => prefs.get().skipSeconds * 1000
   const startMs = stored.positionMs
-  const deck = createDeck({ engine, clock, files, addressOf, startMs, skipMs, report })
+  const deck = createDeck({
+    engine,
+    clock,
+    files,
+    addressOf,
+    isDownloaded,
+    startMs,
+    skipMs,
+    report,
+  })
   let speed = nearestSpeed(stored.speed)
   let speedSetAt = clock.now()
   let sleep = options.sleep

@@ -1,5 +1,4 @@
 import { clamp } from '@/lib/numbers'
-import type { AudioFile } from '@/library/model'
 import type { AudioEngine, EngineStatus } from '@/platform/audio.types'
 import type { Clock } from './clock'
 
@@ -18,12 +17,12 @@ export type Track = ReturnType<typeof createTrack>
 export function createTrack(
   engine: AudioEngine,
   clock: Clock,
-  { durationMs: lengthMs, isCutShort }: AudioFile,
+  { lengthMs, mayBeGuessed }: { lengthMs: number; mayBeGuessed: boolean },
   first: EngineStatus,
 ) {
   const slackMs = Math.max(GUESSED_LENGTH.ms, lengthMs * GUESSED_LENGTH.share)
   const isGuess =
-    !isCutShort && first.durationMs > 0 && Math.abs(first.durationMs - lengthMs) > slackMs
+    mayBeGuessed && first.durationMs > 0 && Math.abs(first.durationMs - lengthMs) > slackMs
   const scale = isGuess ? first.durationMs / lengthMs : 1
   let last = { positionMs: first.positionMs, motion: first.motion, rate: first.rate }
   let lastAt = clock.now()

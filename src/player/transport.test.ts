@@ -96,6 +96,14 @@ describe('a file that holds half of what its header promises', () => {
   })
 })
 
+test('a download is resumed at the very place, though its server misjudged its length', async () => {
+  const rig = createRig({ a: { ...HOUR_BOOK, downloaded: true } })
+  rig.world.engineLengthShare = 1.1
+  await rig.listen('a', 5 * MINUTE_MS)
+  await rig.pass(500)
+  expectNear(rig.heard().ms, 5 * MINUTE_MS)
+})
+
 describe('speed', () => {
   test('each book starts from the default and then keeps its own', async () => {
     const rig = await listening(0, { defaultSpeed: 1.2 })

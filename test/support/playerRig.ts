@@ -15,6 +15,7 @@ export interface RigBook {
   /** One chapter for each file when left out. */
   chapterStartsMs?: number[]
   streamed?: boolean
+  downloaded?: boolean
   isCutShort?: boolean
 }
 
@@ -50,7 +51,8 @@ export function createRig(shelf: Record<string, RigBook>, initialPrefs?: Partial
   const books = new Map<string, Book>()
   for (const [id, { chapters }] of contents) {
     const audioHash = shelf[id].streamed ? undefined : 'hash'
-    const fixed = { author: 'Ann Author', source: 'local', audioFormat: 'mp3' } as const
+    const source = shelf[id].streamed || shelf[id].downloaded ? 'server' : 'local'
+    const fixed = { author: 'Ann Author', source, audioFormat: 'mp3' } as const
     books.set(id, {
       ...fixed,
       id,
