@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto'
 import { readdirSync, readFileSync } from 'node:fs'
 import { expect, test } from '@playwright/test'
 import { buildSync } from 'esbuild'
@@ -54,6 +55,15 @@ const LONG_CHAPTERS = buildEpub({
   }),
 })
 
+const CHAPTERS = Array.from({ length: 30 }, (_, chapter) => {
+  const paragraphs = Array.from({ length: 30 }, (_, n) => {
+    const at = chapter * 30 + n
+    const words = Array.from({ length: 40 + (at % 23) }, (_, word) => `p${at}w${word}`)
+    return `<p id="p${at}">${words.join(' ')}</p>`
+  })
+  return `<h2>h${chapter}</h2>${paragraphs.join('')}`
+})
+
 /** Thirty chapters in one file. The second contents entry leads to the middle of the last but one. */
 const ONE_FILE = buildEpub({
   contents: [
@@ -61,16 +71,13 @@ const ONE_FILE = buildEpub({
     { title: 'Late', href: 'c1.xhtml#p851' },
   ],
   sections: [
-    Array.from({ length: 30 }, (_, chapter) => {
-      const paragraphs = Array.from({ length: 30 }, (_, n) => {
-        const at = chapter * 30 + n
-        const words = Array.from({ length: 40 + (at % 23) }, (_, word) => `p${at}w${word}`)
-        return `<p id="p${at}">${words.join(' ')}</p>`
-      })
-      return `<section style="padding-top: 2em"><h2>h${chapter}</h2>${paragraphs.join('')}</section>`
-    }).join(''),
+    CHAPTERS.map((text) => `<section style="padding-top: 2em">${text}</section>`).join(''),
   ],
 })
+
+/** The same chapters, with nothing around them. */
+const oneFileWith = (css: string, resources = {}) =>
+  buildEpub({ sections: [{ head: `<style>${css}</style>`, body: CHAPTERS.join('') }], resources })
 
 const WIDE_BLOCKS = buildEpub({
   sections: [
@@ -130,6 +137,18 @@ export function checkReaderPage(engine: string, withView: WithView, { corpus = f
         expect(setAside, call).toBeGreaterThan(20)
         expect(before.at(-1), call).toMatch(/^p8[0-3]\d/)
         expect(after, call).toEqual(before)
+      }
+    }))
+
+  test(`in ${engine}, the place stays on screen while a book's own font loads`, () =>
+    withProbe(async (run) => {
+      const css =
+        '@font-face { font-family: Own; src: url(own.ttf) } h2 { font-family: Own, monospace }'
+      const book = oneFileWith(css, { 'own.ttf': randomBytes(1_000_000) })
+      for (const flow of FLOWS) {
+        const call = `screensDuring("${flow}", [{ publisherStyle: true }, { sizePt: 18 }])`
+        const { word, screens } = await run(book, call)
+        for (const screen of screens) expect(screen, flow).toContain(word)
       }
     }))
 

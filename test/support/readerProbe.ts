@@ -153,6 +153,22 @@ const probe = {
     return { before, setAside, after: await pageBack() }
   },
 
+  /** The first word on screen deep in a section, and the screen just after each of some changes. */
+  async screensDuring(flow: ReaderPrefs['flow'], changes: Partial<ReaderPrefs>[]) {
+    const { reader, view, style, words, after } = await open({ flow })
+    await after(messages.placeChanged, () => reader.jump({ fraction: 0.4 }))
+    await words()
+    await after(messages.placeChanged, () => reader.turn(1))
+    const [word] = await words()
+    const screens = []
+    for (const change of changes) {
+      style(change)
+      await new Promise((wake) => setTimeout(wake))
+      screens.push(wordsOnScreen(view).split(' '))
+    }
+    return { word, screens }
+  },
+
   /** After a change on a chapter's second page: a turn back, and a long swipe back as that turn ends. */
   async pageAfterSwipingBack() {
     const { reader, view, style, words, after } = await open({ flow: 'pages' })

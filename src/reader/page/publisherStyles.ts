@@ -57,19 +57,23 @@ export async function applyPublisherStyles(
       }
     },
 
-    /** Embedded fonts run to megabytes, and go unused while the reader's own font is chosen. */
+    /**
+     * Embedded fonts run to megabytes, and go unused while the reader's own font is chosen. True
+     * when some were loaded.
+     */
     async loadFontsInUse() {
-      if (unusedFonts.length === 0) return
+      if (unusedFonts.length === 0) return false
       const elements = [document.body, ...document.body.querySelectorAll('*')]
       const lists = new Set(elements.map((element) => getComputedStyle(element).fontFamily))
       const inUse = new Set([...lists].flatMap(familyNamesOf))
       const needed = unusedFonts.filter(({ family }) => inUse.has(family))
-      if (needed.length === 0) return
+      if (needed.length === 0) return false
       unusedFonts = unusedFonts.filter(({ family }) => !inUse.has(family))
       addStyle(document, (await Promise.all(needed.map((font) => font.css()))).join(''))
       // Fonts start to load when text is laid out.
       document.body.getBoundingClientRect()
       await document.fonts.ready
+      return true
     },
   }
 }

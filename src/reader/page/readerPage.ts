@@ -30,7 +30,7 @@ export interface ReaderPage extends Channel {
   /** Brings a passage on screen, unless it is already in the middle band or on the page. */
   reveal(cfi: string): Promise<void>
   /** Makes a change that moves text, and keeps the same sentence on screen. */
-  reflow(change: () => void | Promise<void>): Promise<void>
+  reflow(change: () => void): Promise<void>
   /** The user scrolled, turned a page, selected text or followed a link. */
   onBrowse(listener: () => void): Unsubscribe
 }

@@ -245,14 +245,17 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
     if (await glideTo(turningTo, TURN_MS)) takeAnchor()
   }
 
-  async function reflow(change: () => void | Promise<void>) {
-    takeAnchor()
-    farText.setAside()
+  async function reflow(change: () => void) {
     reflowsUnderWay++
     try {
-      await change()
-      await Promise.all(strip.frames().map((frame) => frame.loadFontsInUse()))
-      keepingPlace(layOutAll)
+      // In one go: once text is set aside, the screen shows another place until the anchor is back.
+      keepingPlace(() => {
+        farText.setAside()
+        change()
+        layOutAll()
+      })
+      const loads = await Promise.all(strip.frames().map((frame) => frame.loadFontsInUse()))
+      if (loads.includes(true)) keepingPlace(layOutAll)
     } finally {
       setTimeout(() => {
         reflowsUnderWay--
