@@ -140,6 +140,15 @@ export function checkReaderPage(engine: string, withView: WithView, { corpus = f
       }
     }))
 
+  test(`in ${engine}, hidden headings in a very long file do not move the page at a change`, () =>
+    withProbe(async (run) => {
+      for (const hidden of ['display: none', 'position: absolute; left: -999em']) {
+        const call = 'screensDuring("pages", [{ theme: "dark" }])'
+        const { word, screens } = await run(oneFileWith(`h2 { ${hidden} }`), call)
+        expect(screens[0][0], hidden).toBe(word)
+      }
+    }))
+
   test(`in ${engine}, the place stays on screen while a book's own font loads`, () =>
     withProbe(async (run) => {
       const css =

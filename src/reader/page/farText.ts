@@ -35,6 +35,12 @@ const usesCounters = ({ document }: Frame) =>
     textContent.includes('counter-increment'),
   )
 
+/** A box that is hidden, floated or placed by hand breaks no page, and its place says nothing. */
+function isInFlow(block: Element) {
+  const { float, position } = getComputedStyle(block)
+  return block.getClientRects().length > 0 && float === 'none' && !/absolute|fixed/.test(position)
+}
+
 /** The largest blocks that lie wholly outside `near`. */
 function farBlocksOf(root: Element, spanOf: (rect: DOMRect) => Span, near: Span) {
   const far: Record<Side, Element[]> = { ahead: [], behind: [] }
@@ -92,7 +98,7 @@ export function createFarText(strip: Strip, scroller: Scroller, geometry: () => 
     const spanOf = strip.spanFinder(frame)
     const isSpread = hasSpreads(geometry(), frame.isVertical)
     const cut = frame.cuts.findLast((block) => {
-      if (isSetAside(block)) return false
+      if (isSetAside(block) || !isInFlow(block)) return false
       const screens = spanOf(block.getBoundingClientRect()).start / scroller.screenLength()
       // The cut will open the second column, and no page may change sides.
       const keepsSides = !isSpread || Math.floor(2 * screens) % 2 !== 0
