@@ -43,6 +43,7 @@ const BOOKS = {
   'left-to-right': numberedBook(),
   'right-to-left': numberedBook('<style>body { direction: rtl }</style>', 'rtl'),
   vertical: numberedBook('<style>html { -epub-writing-mode: vertical-rl }</style>', 'rtl'),
+  'undeclared vertical': numberedBook('<style>html { -epub-writing-mode: vertical-rl }</style>'),
 }
 
 /** Two chapters of numbered words, each long enough for its far text to be set aside. */

@@ -25,6 +25,8 @@ const LONGEST_GLIDE = 2
 const HOLD_MS = 250
 /** EPUB 2 has no way to state the direction of its pages. */
 const RIGHT_TO_LEFT_LANGUAGE = /^(ar|fa|he|ur|yi)\b/i
+/** A vertical section with less text may be a title page in a book that runs across. */
+const VERTICAL_BOOK_CHARACTERS = 1000
 
 /** The place that stays put when text moves, and how far down the screen it stands. */
 interface Anchor {
@@ -60,7 +62,7 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
       axis: isPaged === isVertical ? 'y' : 'x',
       isRightToLeft: epub.direction
         ? epub.direction === 'rtl'
-        : RIGHT_TO_LEFT_LANGUAGE.test(epub.language ?? ''),
+        : isVertical || RIGHT_TO_LEFT_LANGUAGE.test(epub.language ?? ''),
       isPaged,
       width: Math.max(1, document.documentElement.clientWidth),
       height: Math.max(1, document.documentElement.clientHeight),
@@ -120,10 +122,15 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
     for (const frame of strip.frames()) frame.measure(geometry)
   }
 
+  const showsBookIsVertical = (frame: Frame) =>
+    epub.direction
+      ? frame.isVertical && epub.direction === 'rtl'
+      : frame.runsLeftward && frame.characters >= VERTICAL_BOOK_CHARACTERS
+
   function add(frame: Frame) {
     strip.add(frame)
     // A cover or a title page runs across even in a vertical book, so the first vertical one decides.
-    if (frame.isVertical && !isVertical && epub.direction === 'rtl') {
+    if (!isVertical && showsBookIsVertical(frame)) {
       isVertical = true
       keepingPlace(layOutAll)
     } else {
