@@ -1,3 +1,4 @@
+import { companions } from '@/companion/companions'
 import { Failure } from '@/lib/failure'
 import { realignAround } from './device/alignment'
 import { jobOf, jobs } from './device/jobs'
@@ -11,7 +12,8 @@ const SAME_PIN_MS = 5000
 
 async function realignIfStarted(bookId: string, atMs: number) {
   await jobs.load()
-  if (jobOf(bookId)) await realignAround(bookId, { atMs })
+  const isAlignedHere = companions.get(bookId)?.alignmentSource === 'local'
+  if (jobOf(bookId) || isAlignedHere) await realignAround(bookId, { atMs })
 }
 
 /** "The narrator is here". It replaces the earlier pins that it contradicts. */

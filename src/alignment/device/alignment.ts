@@ -1,5 +1,6 @@
 import { companions } from '@/companion/companions'
 import { books } from '@/library/books'
+import type { Book } from '@/library/model'
 import type { Pin } from '../pairing/hints'
 import { inTurn, jobOf, jobs, updateJob, type Job } from './jobs'
 import { alignmentSettings } from './settings'
@@ -45,11 +46,27 @@ export const pauseAlignment = (bookId: string) =>
 /** Forgets the job. Once this resolves, it writes nothing more. */
 export const cancelAlignment = (bookId: string) => command(() => jobs.remove(bookId))
 
+/** Markers that the device made for an earlier EPUB are kept without their job. */
+function jobOfKeptMarkers({ id: bookId, durationMs }: Book): Job | undefined {
+  const companion = companions.get(bookId)
+  if (companion?.alignmentSource !== 'local') return undefined
+  return {
+    bookId,
+    epubPath: companion.epubPath,
+    state: 'finished',
+    askedAt: 0,
+    doneMs: durationMs,
+    resume: { done: [{ startMs: 0, endMs: durationMs }] },
+    complete: true,
+    redo: [],
+  }
+}
+
 /** Aligns the stretch around a pin again. A book with nothing aligned yet starts over with it. */
 export const realignAround = (bookId: string, { atMs }: Pick<Pin, 'atMs'>) =>
   command(() => {
-    const job = jobOf(bookId)
     const book = books.get(bookId)
+    const job = jobOf(bookId) ?? (book && jobOfKeptMarkers(book))
     if (!job?.resume || !book) return enqueue(bookId, undefined)
     const stretch = {
       startMs: Math.max(0, atMs - REDO_BEFORE_PIN_MS),

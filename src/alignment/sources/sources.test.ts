@@ -9,6 +9,7 @@ import { pickedBytes } from '@test/fixtures/audioBytes'
 import { buildEpub, type EpubSpec } from '@test/fixtures/epub'
 import { markersFor, narratedBook } from '@test/fixtures/narrated'
 import { sendJson, startStandIn } from '@test/support/standIn'
+import { addPin } from '../correct'
 import { jobOf } from '../device/jobs'
 import { markerAtTime, markersNear } from '../markers/findMarker'
 import { replaceMarkersBetween } from '../markers/markerStore'
@@ -220,4 +221,22 @@ test('replacing the EPUB keeps only the markers that still fit, and removing it 
   await attach(id, text)
   await until(() => jobOf(id))
   expect(await markerAtTime(id, 500)).toBeUndefined()
+})
+
+test('a pin redoes its stretch of markers that the device made for an earlier EPUB', async () => {
+  const id = await bookWith(text)
+  await until(() => jobOf(id))
+  const markers = await markersFor(text, 1000)
+  await replaceMarkersBetween(
+    id,
+    companions.get(id).epubPath,
+    { startMs: 0, endMs: 20_000 },
+    markers,
+  )
+  await attach(id, text)
+  await untilStatus(id, 'aligned')
+  expect(jobOf(id)).toBeUndefined()
+
+  await addPin(id, { atMs: 5000, cfi: markers[8].cfi })
+  expect(jobOf(id)).toMatchObject({ state: 'queued', complete: true, redo: [{ startMs: 0 }] })
 })
