@@ -90,6 +90,16 @@ const WIDE_BLOCKS = buildEpub({
   resources: { 'wide.svg': '<svg xmlns="http://www.w3.org/2000/svg" width="2000" height="200"/>' },
 })
 
+const TALL_FIXED_PAGE = buildEpub({
+  metadata: '<meta property="rendition:layout">pre-paginated</meta>',
+  sections: [
+    {
+      head: '<meta name="viewport" content="width=600, height=1800"/>',
+      body: '<p>top</p><p style="position: absolute; top: 1600px">needle</p>',
+    },
+  ],
+})
+
 /** The checks of the reader's page that must hold in each phone's engine. */
 export function checkReaderPage(engine: string, withView: WithView, { corpus = false } = {}) {
   const withProbe = (work: (run: Run) => Promise<void>) => probeIn(withView, work)
@@ -107,6 +117,14 @@ export function checkReaderPage(engine: string, withView: WithView, { corpus = f
         expect(await run(WIDE_BLOCKS, `wordsAfterJump("${lastCell}", "${flow}")`)).toContain(
           'needle',
         )
+      }
+    }))
+
+  test(`in ${engine}, a passage low on a fixed page that is taller than the screen is shown`, () =>
+    withProbe(async (run) => {
+      for (const flow of FLOWS) {
+        const call = `wordsAfterJump("epubcfi(/6/2!/4/4/1:0)", "${flow}")`
+        expect(await run(TALL_FIXED_PAGE, call), flow).toContain('needle')
       }
     }))
 

@@ -17,6 +17,9 @@ export interface StripOptions {
   prepare(frame: Frame): Promise<void>
 }
 
+/** A fixed page up to this share of the screen is moved as one; in a longer one, lines are. */
+const WHOLE_PAGE_SHARE = 0.75
+
 const wideBlockAround = ({ node }: DomPoint) => elementAt(node)?.closest('[data-wide]')
 
 /** How far a box must scroll to hold a stretch, or its start when it is too long. */
@@ -90,12 +93,16 @@ export function createStrip({ epub, textOf, element, scroller, prepare }: StripO
       const frame = frameAt(point.spineIndex)
       if (!frame) return undefined
       const whole = spanOfFrame(frame)
-      if (frame.isFixed || point.steps.length <= frame.root.steps.length) return whole
+      const showsWhole =
+        scroller.isPaged() || whole.end - whole.start <= WHOLE_PAGE_SHARE * scroller.screenLength()
+      if ((frame.isFixed && showsWhole) || point.steps.length <= frame.root.steps.length)
+        return whole
       const at = domPointOf(frame.root, point)
       // What overflows a wide block is on that block's page, wherever it is scrolled to.
       const block = scroller.isPaged() ? wideBlockAround(at) : undefined
       const rect = block?.getBoundingClientRect() ?? rectAt(frame.root.element, at)
-      return rect ? spanFinder(frame)(rect) : { start: whole.end - 2, end: whole.end }
+      if (rect) return spanFinder(frame)(rect)
+      return frame.isFixed ? whole : { start: whole.end - 2, end: whole.end }
     },
 
     /** Scrolls the wide table or code that holds a place, if one does, until the place shows. */
