@@ -80,6 +80,20 @@ const ONE_FILE = buildEpub({
 const oneFileWith = (css: string, resources = {}) =>
   buildEpub({ sections: [{ head: `<style>${css}</style>`, body: CHAPTERS.join('') }], resources })
 
+/** A very long file, whose opening takes one column or, in large type, two. Then a word a column. */
+const GROWING_OPENING = buildEpub({
+  contents: [
+    { title: 'Start', href: 'c1.xhtml' },
+    { title: 'Late', href: 'c1.xhtml#w12' },
+  ],
+  sections: [
+    `<p>${'line<br/>'.repeat(12)}</p><p hidden="">${'x'.repeat(100_000)}</p><h2>h</h2>` +
+      WORDS.slice(0, 14)
+        .map((word) => `<p id="${word}" style="break-before: column">${word}</p>`)
+        .join(''),
+  ],
+})
+
 const WIDE_BLOCKS = buildEpub({
   sections: [
     `<table id="wide"><tr>${'<td>unbreakable</td>'.repeat(12)}<td>needle</td></tr></table>
@@ -157,6 +171,13 @@ export function checkReaderPage(engine: string, withView: WithView, { corpus = f
         expect(before.at(-1), call).toMatch(/^p8[0-3]\d/)
         expect(after, call).toEqual(before)
       }
+    }))
+
+  test(`in ${engine}, no spread slips by a column when the start of a very long file comes back`, () =>
+    withProbe(async (run) => {
+      const seen = (await run(GROWING_OPENING, 'wordsPagingBackAfter({ sizePt: 32 })')).join(' ')
+      expect(seen).toContain('w8')
+      expect(['h', ...WORDS.slice(0, 14)].join(' ')).toContain(seen)
     }))
 
   test(`in ${engine}, hidden headings in a very long file do not move the page at a change`, () =>

@@ -153,6 +153,22 @@ const probe = {
     return { before, setAside, after: await pageBack() }
   },
 
+  /** The words of the spreads, in reading order, when paging back after a change until no text is set aside. */
+  async wordsPagingBackAfter(change: Partial<ReaderPrefs>) {
+    const { reader, frame, style, words, after, sections } = await open({ flow: 'pages' })
+    frame.width = '1024'
+    await words()
+    await after(messages.placeChanged, () => reader.jump({ entryIndex: 1 }))
+    await words()
+    style(change)
+    const spreads = [await words()]
+    while (sections()[0].querySelector('[data-far=behind]')) {
+      await after(messages.placeChanged, () => reader.turn(-1))
+      spreads.unshift(await words())
+    }
+    return spreads.flat()
+  },
+
   /** The first word on screen deep in a section, and the screen just after each of some changes. */
   async screensDuring(flow: ReaderPrefs['flow'], changes: Partial<ReaderPrefs>[]) {
     const { reader, view, style, words, after } = await open({ flow })

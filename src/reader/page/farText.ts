@@ -107,6 +107,17 @@ export function createFarText(strip: Strip, scroller: Scroller, geometry: () => 
     return cut ? blocksBefore(cut, root) : []
   }
 
+  /** Text that comes back may now fill one column more or less, and no page may change sides. */
+  function keepingSides(frame: Frame, change: () => void) {
+    const isSpread = scroller.isPaged() && hasSpreads(geometry(), frame.isVertical)
+    const cut = isSpread && frame.cuts.find((block) => !isSetAside(block) && isInFlow(block))
+    if (!cut) return change()
+    const { left } = cut.getBoundingClientRect()
+    change()
+    const columns = (2 * (cut.getBoundingClientRect().left - left)) / scroller.screenLength()
+    if (Math.round(columns) % 2 !== 0) frame.document.body.toggleAttribute('data-blank-first')
+  }
+
   function blocksToSetAside(side: Side) {
     const frame = frameOn(side)
     if (!frame || frame.isFixed || frame.characters < LEAST_CHARACTERS) return []
@@ -129,12 +140,18 @@ export function createFarText(strip: Strip, scroller: Scroller, geometry: () => 
       const [ahead, behind] = [blocksToSetAside('ahead'), blocksToSetAside('behind')]
       for (const block of ahead) block.setAttribute('data-far', 'ahead')
       for (const block of behind) block.setAttribute('data-far', 'behind')
+      behind.at(0)?.ownerDocument.body.removeAttribute('data-blank-first')
     },
 
     /** Takes back the nearest blocks of one side, or all of them. */
     restore(side: Side, isAll = false) {
-      const blocks = [...(frameOn(side)?.document.querySelectorAll(selectorOf(side)) ?? [])]
-      let left = isAll || (side === 'behind' && scroller.isPaged()) ? Infinity : SLICE_CHARACTERS
+      const frame = frameOn(side)
+      if (!frame) return
+      const blocks = [...frame.document.querySelectorAll(selectorOf(side))]
+      if (side === 'behind' && scroller.isPaged()) {
+        return keepingSides(frame, () => blocks.forEach((one) => one.removeAttribute('data-far')))
+      }
+      let left = isAll ? Infinity : SLICE_CHARACTERS
       for (const block of side === 'ahead' ? blocks : blocks.reverse()) {
         if (left <= 0) break
         block.removeAttribute('data-far')

@@ -35,6 +35,7 @@ export const FRAME_CSS = `@layer frame {
   [data-cut] { break-before: column !important; }
   /* Something must stand before a break, also when all the text there is set aside. */
   [data-has-cuts]::before { content: ''; display: block; block-size: 1px; }
+  [data-blank-first]::before { content: ''; display: block; block-size: 1px; break-after: column; }
   [data-far] { display: none !important; }
 }
 :where(body > :not([dir])) { direction: var(--text-direction); }`
@@ -79,6 +80,7 @@ export function arrangeText(
 
   // epub.js reads each length back as it sets it, which would lay the text out several times.
   root.setProperty('display', 'none', 'important')
+  document.body.removeAttribute('data-blank-first')
   for (const property of BODY_PROPERTIES) style.removeProperty(property)
   if (inColumns) {
     const direction = geometry.isRightToLeft ? 'rtl' : 'ltr'
