@@ -94,6 +94,18 @@ const GROWING_OPENING = buildEpub({
   ],
 })
 
+/** Boxes of verse, each longer than a page, in the styles that keep an engine from breaking them. */
+const LONG_BOXES = buildEpub({
+  sections: [
+    ['display: inline-block', 'display: inline-table', 'overflow: hidden', 'overflow-x: auto']
+      .map((style, box) => {
+        const lines = WORDS.slice(25 * box, 25 * box + 25).map((word) => `<div>${word}</div>`)
+        return `<div style="text-align: center"><div style="${style}">${lines.join('')}</div></div>`
+      })
+      .join('') + '<p>w100</p>',
+  ],
+})
+
 const WIDE_BLOCKS = buildEpub({
   sections: [
     `<table id="wide"><tr>${'<td>unbreakable</td>'.repeat(12)}<td>needle</td></tr></table>
@@ -140,6 +152,11 @@ export function checkReaderPage(engine: string, withView: WithView, { corpus = f
         const call = `wordsAfterJump("epubcfi(/6/2!/4/4/1:0)", "${flow}")`
         expect(await run(TALL_FIXED_PAGE, call), flow).toContain('needle')
       }
+    }))
+
+  test(`in ${engine}, a box that is longer than a page goes on over the next`, () =>
+    withProbe(async (run) => {
+      expect((await run(LONG_BOXES, 'turnThrough("w100")')).join()).toBe(WORDS.slice(0, 101).join())
     }))
 
   for (const [kind, book] of Object.entries(BOOKS)) {

@@ -12,10 +12,12 @@ import { screenLengthOf } from './scroller'
 import {
   arrangeFixed,
   arrangeText,
+  breakLongBoxes,
   FIXED_CSS,
   FRAME_CSS,
   markWideBlocks,
   measureText,
+  unbreakableBoxesIn,
   type Geometry,
   type Size,
 } from './sectionLayout'
@@ -81,6 +83,7 @@ export async function openFrame(epub: Epub, index: number, tree: MarkupElement, 
   const { writingMode, direction } = getComputedStyle(document.body)
   const isVertical = !fixedSize && contents.writingMode(writingMode).startsWith('vertical')
   html.style.setProperty('--text-direction', direction)
+  const unbreakable = fixedSize ? [] : unbreakableBoxesIn(document)
 
   let arrangedFor: Geometry | undefined
   let fixedLength = 0
@@ -106,6 +109,7 @@ export async function openFrame(epub: Epub, index: number, tree: MarkupElement, 
     if (!fixedSize) {
       sizeFrame(geometry)
       markWideBlocks(document, isVertical)
+      breakLongBoxes(unbreakable, geometry, isVertical)
       length = measureText(document, geometry, isVertical)
       sizeFrame({ ...geometry, [geometry.axis === 'x' ? 'width' : 'height']: length })
     }

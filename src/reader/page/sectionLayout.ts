@@ -29,6 +29,8 @@ export const FRAME_CSS = `@layer frame {
   body { display: flow-root !important; overflow-wrap: break-word; }
   img, svg:not(svg svg) { max-width: min(100%, var(--text-width)) !important; box-sizing: border-box;
     max-height: var(--text-height) !important; object-fit: contain; break-inside: avoid; }
+  [data-long] { overflow: visible !important; block-size: auto !important; max-block-size: none !important; }
+  [data-long='inline'] { display: table !important; margin-inline: auto !important; }
   [data-wide] { display: block !important; overflow: auto !important; box-sizing: border-box !important;
     max-inline-size: 100% !important; min-inline-size: 0 !important; margin-inline: 0 !important;
     max-block-size: var(--wide-limit) !important; }
@@ -61,6 +63,9 @@ const isInColumns = ({ axis }: Track, isVertical: boolean) => isVertical === (ax
 export const hasSpreads = (track: Track, isVertical: boolean) =>
   track.axis === 'x' && !isVertical && track.width >= SPREAD_FROM_PX
 
+const blockRoomOf = ({ width, height }: Size, isVertical: boolean) =>
+  (isVertical ? width : height) - 2 * PAGE_PADDING_PX
+
 export function arrangeText(
   document: Document,
   contents: Contents,
@@ -76,7 +81,7 @@ export function arrangeText(
   const marginPx = (Math.min(width, lineRoom) * geometry.marginPercent) / 100
   const gap = Math.round(Math.max(2 * marginPx, lineRoom - MAX_COLUMN_PX))
   const lineLength = Math.floor(lineRoom - gap)
-  const blockRoom = (isVertical ? width : height) - 2 * PAGE_PADDING_PX
+  const blockRoom = blockRoomOf(geometry, isVertical)
 
   // epub.js reads each length back as it sets it, which would lay the text out several times.
   root.setProperty('display', 'none', 'important')
@@ -116,6 +121,28 @@ export function markWideBlocks(document: Document, isVertical: boolean) {
     if (fits[index]) block.removeAttribute('tabindex')
     else block.setAttribute('tabindex', '0')
   })
+}
+
+const BOXES = 'div, section, article, aside, blockquote, figure, p, pre, table, ul, ol, dl'
+
+/** Engines keep an inline box, and one that clips or scrolls, in one column however long it is. */
+export const unbreakableBoxesIn = (document: Document) =>
+  [...document.body.querySelectorAll<HTMLElement>(BOXES)].flatMap((box) => {
+    const { display, overflow } = getComputedStyle(box)
+    const isInline = display.startsWith('inline-')
+    return isInline || /hidden|auto|scroll/.test(overflow) ? [{ box, isInline }] : []
+  })
+
+/** Lets the boxes that would run off the end of a column go on in the next. */
+export function breakLongBoxes(
+  boxes: ReturnType<typeof unbreakableBoxesIn>,
+  track: Track,
+  isVertical: boolean,
+) {
+  if (!isInColumns(track, isVertical)) return
+  const room = blockRoomOf(track, isVertical) + 1
+  const long = boxes.filter(({ box }) => (isVertical ? box.offsetWidth : box.offsetHeight) > room)
+  for (const { box, isInline } of long) box.dataset.long ??= isInline ? 'inline' : 'block'
 }
 
 /** How far the text reaches along the track. The frame must be one screen in size. */
