@@ -18,6 +18,11 @@ test.each([
   ['author', 'cba'],
 ])('books sort by %s', (order, expected) => expect(arranged(order)).toBe(expected))
 
+test('an author’s initial is no article', () => {
+  const byAuthor = ['Mary Beard', 'A S Byatt'].map((author) => ({ title: 'A Book', author }))
+  expect(arrangeShelf(byAuthor, '', 'author', () => undefined)[0].author).toBe('A S Byatt')
+})
+
 test('search looks at title and author, without case or accents', () => {
   expect(arranged('title', 'emile ROUSS')).toBe('c')
   expect(arranged('title', 'saga')).toBe('ba')

@@ -5,12 +5,14 @@ export const SHELF_ORDERS = ['played', 'added', 'title', 'author'] as const
 export type ShelfOrder = (typeof SHELF_ORDERS)[number]
 
 const DIGITS = /\d+/g
-const LEADING_ARTICLE = /^(the|an?)\s+/
+const TITLE_ARTICLE = /^(the|an?)\s+/
+/** At the start of a name, "A" is an initial. */
+const NAME_ARTICLE = /^the\s+/
 
 /** Compares as plain text in the order that people expect; a collator is slow on phones. */
-const sortable = (text: string) =>
+const sortable = (text: string, article = TITLE_ARTICLE) =>
   fold(text)
-    .replace(LEADING_ARTICLE, '')
+    .replace(article, '')
     .replace(DIGITS, (digits) => digits.padStart(8, '0'))
 
 /** The books that match the query, in order. Dates are ISO text, and run newest first. */
@@ -25,7 +27,8 @@ export function arrangeShelf(
     played: (book: Book) => playedAt(book.id) ?? book.createdAt,
     added: (book: Book) => book.createdAt,
     title: (book: Book) => sortable(book.title),
-    author: (book: Book) => `${sortable(book.author) || '\uffff'}\n${sortable(book.title)}`,
+    author: (book: Book) =>
+      `${sortable(book.author, NAME_ARTICLE) || '\uffff'}\n${sortable(book.title)}`,
   }[order]
   const direction = order === 'played' || order === 'added' ? -1 : 1
   return (query ? books.filter((book) => matches(fold(`${book.title} ${book.author}`))) : books)
