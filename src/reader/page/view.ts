@@ -115,7 +115,7 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
     if (JSON.stringify(next) !== JSON.stringify(geometry)) {
       const isNewFlow = next.isPaged !== geometry.isPaged
       scroller.setTrack((geometry = next))
-      // Pages are cut from their section's start.
+      // Text was set aside with no regard to where pages start.
       if (isNewFlow && next.isPaged) farText.restore('behind', true)
       if (anchor) anchor.startPx = isNewFlow ? TOP_GAP_PX : Math.min(anchor.startPx, screen() / 2)
     }
