@@ -16,6 +16,11 @@ const DEEPEST_WRAPPER = 4
 export const SIDES = ['ahead', 'behind'] as const
 export type Side = (typeof SIDES)[number]
 
+const selectorOf = (side: Side) => `[data-far="${side}"]`
+
+export const hasFarText = (frame: Frame | undefined, side: Side) =>
+  !!frame?.document.querySelector(selectorOf(side))
+
 export const isSetAside = (node: Node) => !!elementAt(node)?.closest('[data-far]')
 
 /** A plain stack of blocks, which keep their lines and their numbers when others are left out. */
@@ -88,7 +93,6 @@ export type FarText = ReturnType<typeof createFarText>
  */
 export function createFarText(strip: Strip, scroller: Scroller, geometry: () => Geometry) {
   const frameOn = (side: Side) => strip.frames().at(side === 'ahead' ? -1 : 0)
-  const selectorOf = (side: Side) => `[data-far="${side}"]`
 
   /** Each page starts where the last one ended, so text may go only up to a fixed break. */
   function pagesBehind(frame: Frame) {
@@ -109,7 +113,7 @@ export function createFarText(strip: Strip, scroller: Scroller, geometry: () => 
 
   /** Text that comes back may now fill one column more or less, and no page may change sides. */
   function keepingSides(frame: Frame, change: () => void) {
-    const isSpread = scroller.isPaged() && hasSpreads(geometry(), frame.isVertical)
+    const isSpread = hasSpreads(geometry(), frame.isVertical)
     const cut = isSpread && frame.cuts.find((block) => !isSetAside(block) && isInFlow(block))
     if (!cut) return change()
     const { left } = cut.getBoundingClientRect()
@@ -134,7 +138,7 @@ export function createFarText(strip: Strip, scroller: Scroller, geometry: () => 
 
   return {
     /** While this is true, the section on that side is longer than it looks. */
-    hasOn: (side: Side) => !!frameOn(side)?.document.querySelector(selectorOf(side)),
+    hasOn: (side: Side) => hasFarText(frameOn(side), side),
 
     setAside() {
       const [ahead, behind] = [blocksToSetAside('ahead'), blocksToSetAside('behind')]

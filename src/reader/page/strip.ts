@@ -2,6 +2,7 @@ import { formatCfi, parseCfi, type CfiPoint } from '@/epub/cfi'
 import type { Epub } from '@/epub/openEpub'
 import { elementAt, type DomPoint } from './dom'
 import { boundaryPoint, cfiPointOf, domPointOf, rangeBetween } from './domCfi'
+import { hasFarText } from './farText'
 import { openFrame, type Frame } from './frame'
 import { firstPointShown, lineRectsOf, rectAt, type Span } from './geometry'
 import { startOfSection } from './positions'
@@ -129,7 +130,7 @@ export function createStrip({ epub, textOf, element, scroller, prepare }: StripO
         const { start, end } = spanOfFrame(frame)
         if (end <= 1 || (frame.isFixed && start + end < 0)) continue
         // A section whose first blocks are set aside does not start where its frame does.
-        const showsStart = start >= -1 && !frame.document.querySelector('[data-far="behind"]')
+        const showsStart = start >= -1 && !hasFarText(frame, 'behind')
         if (frame.isFixed || showsStart) return startOfSection(frame.index)
         const point = firstPointShown(frame.root.element, spanFinder(frame))
         if (point) return cfiPointOf(frame.root, point)
