@@ -7,8 +7,8 @@ import { createFarText, isSetAside, SIDES, type Side } from './farText'
 import { createFiller } from './filler'
 import type { Frame } from './frame'
 import type { Span } from './geometry'
+import { measureScreen, showsBookIsVertical } from './readingDirection'
 import { createScroller } from './scroller'
-import type { Geometry } from './sectionLayout'
 import { createStrip, type StripOptions } from './strip'
 
 /** Shares of the screen. A passage is put at the first, and left alone inside the band. */
@@ -23,10 +23,6 @@ const FOLLOW_MS = 450
 const LONGEST_GLIDE = 2
 /** After a change of style nothing is loaded for this long, so that the change is painted first. */
 const HOLD_MS = 250
-/** EPUB 2 has no way to state the direction of its pages. */
-const RIGHT_TO_LEFT_LANGUAGE = /^(ar|fa|he|ur|yi)\b/i
-/** A vertical section with less text may be a title page in a book that runs across. */
-const VERTICAL_BOOK_CHARACTERS = 1000
 
 /** The place that stays put when text moves, and how far down the screen it stands. */
 interface Anchor {
@@ -44,7 +40,7 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
   const inTurn = createQueue()
   let layout = firstLayout
   let isVertical = false
-  let geometry = measureScreen()
+  let geometry = measureScreen(epub, layout, isVertical)
   const scroller = createScroller(element, geometry)
   const strip = createStrip({ ...options, scroller })
   const farText = createFarText(strip, scroller, () => geometry)
@@ -55,20 +51,6 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
   let moves = 0
   let turningTo: number | undefined
   let reflowsUnderWay = 0
-
-  function measureScreen(): Geometry {
-    const isPaged = layout.flow === 'pages'
-    return {
-      axis: isPaged === isVertical ? 'y' : 'x',
-      isRightToLeft: epub.direction
-        ? epub.direction === 'rtl'
-        : isVertical || RIGHT_TO_LEFT_LANGUAGE.test(epub.language ?? ''),
-      isPaged,
-      width: Math.max(1, document.documentElement.clientWidth),
-      height: Math.max(1, document.documentElement.clientHeight),
-      marginPercent: layout.marginPercent,
-    }
-  }
 
   const screen = () => scroller.screenLength()
   const pageOf = (offset: number) => Math.round(offset / screen()) * screen()
@@ -111,7 +93,7 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
   }
 
   function layOutAll() {
-    const next = measureScreen()
+    const next = measureScreen(epub, layout, isVertical)
     if (JSON.stringify(next) !== JSON.stringify(geometry)) {
       const isNewFlow = next.isPaged !== geometry.isPaged
       scroller.setTrack((geometry = next))
@@ -122,15 +104,10 @@ export function createView(options: Omit<StripOptions, 'scroller'>, firstLayout:
     for (const frame of strip.frames()) frame.measure(geometry)
   }
 
-  const showsBookIsVertical = (frame: Frame) =>
-    epub.direction
-      ? frame.isVertical && epub.direction === 'rtl'
-      : frame.runsLeftward && frame.characters >= VERTICAL_BOOK_CHARACTERS
-
   function add(frame: Frame) {
     strip.add(frame)
     // A cover or a title page runs across even in a vertical book, so the first vertical one decides.
-    if (!isVertical && showsBookIsVertical(frame)) {
+    if (!isVertical && showsBookIsVertical(epub, frame)) {
       isVertical = true
       keepingPlace(layOutAll)
     } else {
